@@ -1,0 +1,3 @@
+export const CATEGORIES = ['cable', 'conduit', 'device', 'box', 'lighting', 'other'] as const;
+
+export type Category = (typeof CATEGORIES)[number];

@@ -1,0 +1,3 @@
+export const UNITS = ['pcs', 'm', 'roll', 'box', 'set', 'rigidLength', 'bag'] as const;
+
+export type Unit = (typeof UNITS)[number];
