@@ -1,0 +1,77 @@
+import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { ToastKey } from '@/locales/translations';
+import { confirmOrder, deleteItem, loadOrderIntoCart, replaceUserData } from '@/redux/actions';
+import { clearCart, removeLine, restoreCart, restoreLine } from '@/redux/slices/cartSlice';
+import { importItems, resetPresets, restorePreset, saveItem } from '@/redux/slices/itemsSlice';
+import { deleteOrder, restoreOrder } from '@/redux/slices/ordersSlice';
+import { reportWriteFailure } from '@/redux/slices/storageStatusSlice';
+import { hideFromFrequent, showInFrequent } from '@/redux/slices/usageSlice';
+
+export interface Toast {
+  key: ToastKey;
+  count?: number;
+  isWarning?: boolean;
+  undoAction?: UnknownAction;
+}
+
+function buildReorderToast({ payload }: ReturnType<typeof loadOrderIntoCart>): Toast {
+  const { cart, notices, replacedCart } = payload;
+  const loadedItemIds = cart.lines.map((line) => line.itemId);
+  const undoAction = replacedCart
+    ? restoreCart({ previousCart: replacedCart, loadedItemIds })
+    : undefined;
+  const deletedCount = notices.filter((notice) => notice.reason === 'itemDeleted').length;
+  if (deletedCount > 0) {
+    return { key: 'itemsMissing', count: deletedCount, isWarning: true, undoAction };
+  }
+  return notices.length > 0
+    ? { key: 'linesNeedCheck', count: notices.length, isWarning: true, undoAction }
+    : { key: 'orderLoaded', undoAction };
+}
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState: null as Toast | null,
+  reducers: {
+    showToast: (_toast, { payload }: PayloadAction<Toast>) => payload,
+    dismissToast: () => null,
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(confirmOrder, () => ({ key: 'orderSaved' }))
+      .addCase(replaceUserData, () => null)
+      .addCase(loadOrderIntoCart, (_toast, action) => buildReorderToast(action))
+      .addCase(saveItem, (_toast, { payload }) => ({
+        key: payload.addsToCart ? 'itemAddedToCart' : 'itemSaved',
+      }))
+      .addCase(deleteItem, () => ({ key: 'itemDeleted' }))
+      .addCase(restorePreset, () => ({ key: 'presetRestored' }))
+      .addCase(resetPresets, () => ({ key: 'presetsReset' }))
+      .addCase(importItems, (_toast, { payload }) => ({
+        key: 'itemsImported',
+        count: payload.length,
+      }))
+      .addCase(removeLine, (toast, { payload }) =>
+        payload.offersUndo ? { key: 'lineRemoved', undoAction: restoreLine(payload) } : toast,
+      )
+      .addCase(clearCart, (_toast, { payload: previousCart }) => ({
+        key: 'cartCleared',
+        undoAction: restoreCart({ previousCart, loadedItemIds: [] }),
+      }))
+      .addCase(deleteOrder, (_toast, { payload }) => ({
+        key: 'orderDeleted',
+        undoAction: restoreOrder(payload),
+      }))
+      .addCase(hideFromFrequent, (_toast, { payload: itemId }) => ({
+        key: 'hiddenFromFrequent',
+        undoAction: showInFrequent(itemId),
+      }))
+      // The "Not saved" banner also reports the failure, so a pending Undo stays available.
+      .addCase(reportWriteFailure, (toast) =>
+        toast?.undoAction ? toast : { key: 'writeFailed', isWarning: true },
+      )
+      .addMatcher(isAnyOf(restoreLine, restoreCart, restoreOrder, showInFrequent), () => null),
+});
+
+export const { showToast, dismissToast } = toastSlice.actions;
