@@ -13,6 +13,7 @@ export const MAX_COUNT = {
 /** Maximum text lengths, in Unicode code points. */
 export const MAX_LENGTH = {
   id: 32,
+  timestamp: 32,
   cutTag: 20,
   partNumber: 60,
   maker: 60,

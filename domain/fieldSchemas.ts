@@ -11,5 +11,5 @@ export const draftSchema = z.string().max(MAX_LENGTH.draft);
 export const addressSchema = z.string().min(1).max(MAX_LENGTH.address);
 export const quantitySchema = z.int().min(1).max(MAX_QUANTITY);
 export const unitSchema = z.enum(UNITS);
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime().max(MAX_LENGTH.timestamp);
 export const localDateSchema = z.iso.date();
