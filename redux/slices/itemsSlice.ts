@@ -25,8 +25,8 @@ export const itemsSlice = createSlice({
     importItems(items, { payload: importedItems }: PayloadAction<CatalogItem[]>) {
       return upsertItems(items, importedItems);
     },
-    restorePreset(items, { payload: itemId }: PayloadAction<string>) {
-      return omitItem(items, itemId);
+    restorePreset(items, { payload: editedItem }: PayloadAction<CatalogItem>) {
+      return omitItem(items, editedItem.id);
     },
     resetPresets(items) {
       return original(items).filter(isOwnItem);

@@ -46,7 +46,10 @@ export const toastSlice = createSlice({
         key: payload.addsToCart ? 'itemAddedToCart' : 'itemSaved',
       }))
       .addCase(deleteItem, () => ({ key: 'itemDeleted' }))
-      .addCase(restorePreset, () => ({ key: 'presetRestored' }))
+      .addCase(restorePreset, (_toast, { payload: item }) => ({
+        key: 'presetRestored',
+        undoAction: saveItem({ item }),
+      }))
       .addCase(resetPresets, () => ({ key: 'presetsReset' }))
       .addCase(importItems, (_toast, { payload }) => ({
         key: 'itemsImported',
