@@ -6,7 +6,7 @@ import type { Category } from '@/constants/categories';
 import { tileColors } from '@/constants/pictogramColors';
 import type { Pictogram } from '@/domain/catalog/pictogram';
 
-import { DRAWINGS } from './drawings';
+import { DRAWINGS_BY_SHAPE } from './drawingsByShape';
 import { VIEW_BOX_SIZE } from './geometry';
 
 const CORNER_RADIUS_RATIO = 12 / 44;
@@ -26,7 +26,7 @@ export function PictogramTile({
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { background, tones } = tileColors[colorScheme][category];
   const { shape, colors, count } = pictogram;
-  const layers = DRAWINGS[shape]?.({ colors, count, tones }) ?? [];
+  const layers = DRAWINGS_BY_SHAPE[shape]({ colors, count, tones });
 
   return (
     <View
@@ -40,7 +40,7 @@ export function PictogramTile({
     >
       <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
         {layers.map((layer, index) => (
-          <Path key={index} strokeLinecap="round" strokeLinejoin="round" {...layer} />
+          <Path key={`${shape}-${index}`} strokeLinecap="round" strokeLinejoin="round" {...layer} />
         ))}
       </Svg>
     </View>

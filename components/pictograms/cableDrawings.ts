@@ -6,6 +6,7 @@ import {
   getBodyTones,
   paintBody,
   paintFace,
+  paintRod,
   rotateLayers,
   strokePath,
   type DrawingOptions,
@@ -71,31 +72,37 @@ export function drawFlatCable(options: DrawingOptions): Layer[] {
 
 /** Each core has its own black sheath and there is no common one, as in CVT. */
 export function drawTwistedCable(options: DrawingOptions): Layer[] {
-  const { centers, radius } = packCircles(getCoreCount(options, 3), 16.5);
+  const packing = packCircles(getCoreCount(options, 3), 16.5);
+  const yCoordinates = packing.centers.map(({ y }) => y);
+  const centeringOffset = CENTER - (Math.min(...yCoordinates) + Math.max(...yCoordinates)) / 2;
+  const centers = packing.centers.map(({ x, y }) => ({ x, y: y + centeringOffset }));
   return [
-    paintBody(traceCircles(centers, radius * 0.96), black),
-    ...drawCores({ centers, radius: radius * 0.68 }, options.colors),
+    paintBody(traceCircles(centers, packing.radius * 0.96), black),
+    ...drawCores({ centers, radius: packing.radius * 0.68 }, options.colors),
   ];
 }
 
 export function drawWire(options: DrawingOptions): Layer[] {
-  const tones = getBodyTones(options);
-  return rotateLayers(-45, [
-    paintBody(traceRect(26, 19.75, 14, 4.5, 1.5), copper),
-    paintBody(traceRect(5, 17.25, 24, 9.5, 2.5), tones),
-    strokePath('M8.5 20.25h17', tones.face, 1.5),
-  ]);
+  return [
+    ...paintRod('M28 11h8.5M7.5 33H16', copper, 2.6),
+    ...paintRod(
+      'M28 11H17a5.5 5.5 0 0 0 0 11h10a5.5 5.5 0 0 1 0 11H16',
+      getBodyTones(options),
+      5.6,
+    ),
+  ];
 }
 
 /** Each pair is one colored core beside one white core. */
 export function drawPairCable({ colors, count = 4, tones }: DrawingOptions): Layer[] {
-  const { centers, radius } = packCircles(count, count === 1 ? 11.5 : 13.2);
-  const offset = radius * 0.3;
-  const coreRadius = radius * 0.5;
+  const { centers, radius } = packCircles(count, 12);
+  const offset = radius * 0.36;
+  const coreRadius = radius * 0.52;
   const coloredPaths = centers.map(({ x, y }) => traceCircle(x - offset, y - offset, coreRadius));
   const whiteCenters = centers.map(({ x, y }) => ({ x: x + offset, y: y + offset }));
   return [
     paintBody(traceCircle(CENTER, CENTER, 15), tones),
+    fillPath(traceCircle(CENTER, CENTER, 12.8), black.face),
     fillPath(traceCircles(whiteCenters, coreRadius), white.body),
     ...fillByColor(coloredPaths, colors ?? STANDARD_PAIR_COLORS),
   ];

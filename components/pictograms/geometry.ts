@@ -22,6 +22,9 @@ export function traceCircles(centers: readonly Point[], radius: number): string 
 }
 
 export function traceRect(x: number, y: number, width: number, height: number, radius = 0): string {
+  if (radius === 0) {
+    return `M${x} ${y}h${width}v${height}h${-width}z`;
+  }
   const arc = `a${radius} ${radius} 0 0 1`;
   return (
     `M${x + radius} ${y}H${x + width - radius}${arc} ${radius} ${radius}` +
