@@ -1,0 +1,25 @@
+import type { InvertedIndex, PostingList } from './invertedIndex';
+
+/** Items that satisfy a clause, and the score that they get for it. */
+export interface Match {
+  postingLists: readonly PostingList[];
+  score: number;
+}
+
+/**
+ * - `essential`: a number or a code. Every result matches it.
+ * - `descriptive`: a word. It is required unless that leaves a designation without results.
+ * - `optional`: it only adds to the score.
+ */
+export type ClauseRole = 'essential' | 'descriptive' | 'optional';
+
+/** One part of a query. An item scores the best of the matches that contain it. */
+export interface Clause {
+  role: ClauseRole;
+  matches: Match[];
+}
+
+/** Returns the match for those of `keys` that are in `index`. */
+export function matchKeys(index: InvertedIndex, keys: readonly string[], score: number): Match {
+  return { postingLists: keys.flatMap((key) => index.findPostingList(key) ?? []), score };
+}

@@ -1,0 +1,86 @@
+import type { CatalogItem } from '@/domain/catalog/catalogItem';
+
+import { getSearchableText } from './searchableText';
+import { buildSequenceKey, listDimensionKeys, UNKNOWN_UNIT } from './termKeys';
+import { foldText, removeSeparators, type Token, tokenizeText } from './tokenizeText';
+
+/** The index keys of one item. */
+export interface ItemTerms {
+  /** From the part number, name and maker. */
+  nameTerms: string[];
+  /** From the specification and the preset's own aliases. */
+  specTerms: string[];
+  familyTerms: string[];
+  dimensionKeys: string[];
+  partNumberSequenceKey: string;
+  compactPartNumber: string;
+  /** False for a trade designation such as `IV38SQ`, whose size must match whole. */
+  isFoundByFragment: boolean;
+}
+
+const HYPHENATED_WORD_PATTERN = /[a-z]+(?:-[a-z]+)+/g;
+
+const termsByItem = new WeakMap<CatalogItem, ItemTerms>();
+
+/** Presets repeat most of their text, and that text is bounded, so its analysis is kept. */
+const analysesByPresetText = new Map<string, TextAnalysis>();
+
+interface TextAnalysis {
+  terms: string[];
+  dimensionKeys: string[];
+}
+
+function buildTerm(token: Token, missingUnit: string): string {
+  if (token.kind !== 'number') return token.text;
+  return token.unit ? token.value + token.unit : token.text + missingUnit;
+}
+
+function analyzeText(text: string, missingUnit: string): TextAnalysis {
+  const foldedText = foldText(text);
+  const tokens = tokenizeText(foldedText);
+  const joinedWords = foldedText.match(HYPHENATED_WORD_PATTERN)?.map(removeSeparators) ?? [];
+  return {
+    terms: [...tokens.map((token) => buildTerm(token, missingUnit)), ...joinedWords],
+    dimensionKeys: listDimensionKeys(tokens),
+  };
+}
+
+function analyzeTypedText(text: string): TextAnalysis {
+  return analyzeText(text, UNKNOWN_UNIT);
+}
+
+function analyzePresetText(text: string): TextAnalysis {
+  const analysis = analysesByPresetText.get(text) ?? analyzeText(text, '');
+  analysesByPresetText.set(text, analysis);
+  return analysis;
+}
+
+function extractItemTerms(item: CatalogItem): ItemTerms {
+  const { names, specs, presetAliases, familyAliases, isPresetText } = getSearchableText(item);
+  const analyzeItemText = isPresetText ? analyzePresetText : analyzeTypedText;
+  const nameAnalyses = [
+    ...[item.partNumber, ...names].map(analyzeItemText),
+    analyzeTypedText(item.maker),
+  ];
+  const specAnalyses = [...specs, ...presetAliases].map(analyzeItemText);
+  const foldedPartNumber = foldText(item.partNumber);
+  return {
+    nameTerms: nameAnalyses.flatMap(({ terms }) => terms),
+    specTerms: specAnalyses.flatMap(({ terms }) => terms),
+    familyTerms: familyAliases.flatMap((alias) => analyzePresetText(alias).terms),
+    dimensionKeys: [...nameAnalyses, ...specAnalyses].flatMap(({ dimensionKeys }) => dimensionKeys),
+    partNumberSequenceKey: buildSequenceKey(tokenizeText(foldedPartNumber)),
+    compactPartNumber: removeSeparators(foldedPartNumber),
+    isFoundByFragment: !isPresetText || item.maker !== '',
+  };
+}
+
+/** Items are immutable, so the terms of one item object are extracted once. */
+export function getItemTerms(item: CatalogItem): ItemTerms {
+  let terms = termsByItem.get(item);
+  if (!terms) {
+    terms = extractItemTerms(item);
+    termsByItem.set(item, terms);
+  }
+  return terms;
+}

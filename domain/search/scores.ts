@@ -1,0 +1,24 @@
+/** Added to a match score for the field in which the term occurs. */
+export const FIELD_SCORE = { name: 2, spec: 1, family: 0 } as const;
+
+/** The score of one query token. Levels are further apart than any two field scores. */
+export const MATCH_SCORE = {
+  /** The whole word, or a number in its most likely unit. */
+  whole: 22,
+  /** The inside of a Japanese compound, or a number in its second most likely unit. */
+  close: 19,
+  /** A number in any other unit. */
+  loose: 16,
+  /** The start of a term, for the last token only. */
+  prefix: 4,
+  /** Any substring of a maker's part number. */
+  fragment: 1,
+} as const;
+
+/** Scores for query tokens that occur together in an item. */
+export const BONUS_SCORE = {
+  exactPartNumber: 2_000,
+  /** For each token of a part number that the query contains whole. */
+  partNumberToken: 16,
+  phrase: 8,
+} as const;

@@ -1,0 +1,58 @@
+/**
+ * Trade vocabulary that applies to every item. Words for one family or preset are aliases in
+ * `assets/catalog/`. Patterns match `normalizeText` output: lowercase, with katakana for hiragana.
+ */
+
+/** Spellings of one word, rewritten in order in both the indexed text and the query. */
+export const SPELLING_VARIANTS: readonly (readonly [RegExp, string])[] = [
+  [/(?<=[ァ-ヺ])ー/g, ''],
+  [/(?<=(?:\d|mm|sq|\dc)\s?)x(?![a-z])/g, '×'],
+  [/型/g, '形'],
+  [/芯/g, '心'],
+  [/三(?=路)/g, '3'],
+  [/四(?=路)/g, '4'],
+  [/(?<=[34])ロ(?!ッ)/g, '路'],
+  [/(?:カテゴリ|カテ|category)(?=\s?\d)/g, 'cat'],
+];
+
+/** Canonical unit, and a pattern for its spellings. The first entry that matches wins. */
+export const UNIT_SPELLINGS: readonly (readonly [string, string])[] = [
+  // "2.0mm2c" is 2.0 mm with 2 cores, not 2.0 mm².
+  ['sq', 'sq|mm\\^?2(?![\\d.cp心])|スケア|スケ|スクエア|°|□'],
+  ['mm', 'mm|ミリ|m/m'],
+  ['c', 'cores?|心'],
+  ['p', 'pairs?|poles?|対|極'],
+  ['way', 'way|路'],
+  ['gang', 'gang|連用?'],
+  ['module', 'module|[個コケヶ]用'],
+  ['hub', 'hub|方出?'],
+  ['socket', '口'],
+  ['no', '号'],
+];
+
+/** Units that count only when they touch their number and end the word: `20a`, but not `20 a`. */
+export const UNIT_SYMBOLS: readonly string[] = ['ma', 'a', 'c', 'm', 'p', 'r', 'v', 'w'];
+
+/** Solid conductor diameters in mm. Any other conductor size written with `mm` means sq. */
+export const SOLID_DIAMETERS: readonly string[] = ['0.65', '0.9', '1.2', '1.6', '2', '2.6', '3.2'];
+
+/** A query word also matches the other words of its group. */
+export const SYNONYM_GROUPS: readonly (readonly string[])[] = [
+  ['black', '黒', '黒色', 'くろ', 'ブラック'],
+  ['white', '白', '白色', 'しろ', 'ホワイト'],
+  ['red', '赤', '赤色', 'あか', 'レッド'],
+  ['green', '緑', '緑色', 'みどり', 'グリーン'],
+  ['yellow', '黄', '黄色', 'きいろ', 'イエロー'],
+  ['blue', '青', '青色', 'あお', 'ブルー'],
+  ['grey', 'gray', '灰', '灰色', 'グレー'],
+  ['colour', 'color'],
+  ['earthed', 'grounded'],
+  ['panasonic', 'パナソニック', 'パナ'],
+];
+
+/** Words that estimates add around a product name. They raise a rank but never exclude an item. */
+export const OPTIONAL_WORDS: readonly string[] = [
+  ...['用', '形', '製', '付', '式', '呼び', '径', 'サイズ', '電力用', '低圧'],
+  ...['露出', '隠ぺい', '隠蔽', '配管', '配線', '管内', '天井内', 'ころがし', '地中'],
+  ...['for', 'with', 'type', 'size'],
+];
