@@ -20,7 +20,7 @@ const WORKBOOK_SIGNATURES = [
   [0xd0, 0xcf, 0x11, 0xe0], // Compound File: .xls, password-protected .xlsx
 ];
 
-const BINARY_PATTERN = /^%PDF|[\0-\x08]/;
+const BINARY_PATTERN = /^%PDF|[\0-\x08\x1b]/;
 const CONTENT_PATTERN = /[^\s,;"]/;
 /** Excel's delimiter hint. Excel does not show it as a row. */
 const DELIMITER_HINT_PATTERN = /^"?sep=."?\n/i;
@@ -33,6 +33,11 @@ function isWorkbook(bytes: Uint8Array): boolean {
   return WORKBOOK_SIGNATURES.some((signature) =>
     signature.every((byte, index) => bytes[index] === byte),
   );
+}
+
+/** Binary data with a zero byte decodes as UTF-16, to text that has no line break. */
+function isBinary(bytes: Uint8Array, text: string): boolean {
+  return BINARY_PATTERN.test(text) || (bytes.includes(0) && !text.includes('\n'));
 }
 
 /** Returns the text with LF line endings and no byte order mark. */
@@ -69,12 +74,14 @@ export function* parseItemsCsvInSteps(bytes: Uint8Array): Generator<number, CsvP
   if (isWorkbook(bytes)) return refuseFile('workbook');
   if (bytes.length > MAX_FILE_BYTES.csv) return refuseFile('tooLarge');
 
+  // Decoding is the longest step and cannot be split, so the caller gets to show progress first.
+  yield 0;
   const text = decodeText(bytes);
   if (!CONTENT_PATTERN.test(text)) return refuseFile('empty');
   yield DECODED_PROGRESS;
 
   const header = findHeader(text);
-  if (header.columnIndexes.size === 0 && BINARY_PATTERN.test(text)) return refuseFile('notText');
+  if (header.columnIndexes.size === 0 && isBinary(bytes, text)) return refuseFile('notText');
   const headerErrors = validateHeader(header);
   if (headerErrors.length > 0) return { items: [], errors: headerErrors };
 

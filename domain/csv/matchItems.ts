@@ -2,7 +2,7 @@ import type { CatalogItem, ItemFields } from '@/domain/catalog/catalogItem';
 import { normalizeText } from '@/domain/search/normalizeText';
 
 import { cleanItemFields } from './cellText';
-import { ITEM_FIELDS, type CsvItem, type ItemField } from './csvItem';
+import type { CsvItem, ItemField } from './csvItem';
 
 /** Two rows with one part number that also agree in these fields describe the same item. */
 const IDENTITY_FIELDS: readonly ItemField[] = ['maker', 'name', 'spec', 'unit', 'note'];
@@ -34,11 +34,6 @@ function normalizeKey(text: string): string {
   return normalizeText(text).replace(/[\s\0-\x1f\x7f\u200b]+/g, '');
 }
 
-function getExactKey(fields: ItemFields): string {
-  const cleanFields = cleanItemFields(fields);
-  return ITEM_FIELDS.map((field) => cleanFields[field]).join('\0');
-}
-
 /** The key ignores width, case and spacing, and any field that one of `rows` does not state. */
 function createKeyFunction(keyFields: readonly ItemField[], rows: readonly CsvItem[]): KeyFunction {
   const statedFields = keyFields.filter((field) =>
@@ -47,9 +42,9 @@ function createKeyFunction(keyFields: readonly ItemField[], rows: readonly CsvIt
   return (fields) => statedFields.map((field) => normalizeKey(String(fields[field]))).join('\0');
 }
 
-function groupByKey<Value extends ItemFields>(
+function groupByKey<Value>(
   values: readonly Value[],
-  getKey: KeyFunction,
+  getKey: (value: Value) => string,
 ): Map<string, Value[]> {
   const groups = new Map<string, Value[]>();
   for (const value of values) {
@@ -106,15 +101,30 @@ function markDuplicates(rows: readonly CsvItem[], getKey: KeyFunction, matches: 
   });
 }
 
+/** Pairs each row with an item that it leaves unchanged. Returns the items that remain. */
+function pairUnchanged(group: Candidates, matches: ItemMatches): readonly CatalogItem[] {
+  let { items } = group;
+  groupByKey(group.rows, (row) => row.providedFields.join()).forEach((rows) => {
+    const providedFields = rows[0]?.providedFields ?? [];
+    const getExactKey: KeyFunction = (fields) => {
+      const cleanFields = cleanItemFields(fields);
+      return providedFields.map((field) => cleanFields[field]).join('\0');
+    };
+    items = pairByKey({ rows, items }, getExactKey, matches).items;
+  });
+  return items;
+}
+
+/** Duplicates are set aside before any update, so that a second import of a file changes nothing. */
 function matchPartNumberGroup(group: Candidates, matches: ItemMatches): void {
+  const items = pairUnchanged(group, matches);
   const getIdentityKey = createKeyFunction(IDENTITY_FIELDS, group.rows);
-  let candidates = pairByKey(group, getExactKey, matches);
-  candidates = pairByKey(candidates, getIdentityKey, matches);
-
   markDuplicates(group.rows, getIdentityKey, matches);
-  const rows = candidates.rows.filter((row) => !matches.originalRows.has(row));
-  candidates = { rows, items: candidates.items };
+  const rows = group.rows.filter(
+    (row) => !matches.storedItems.has(row) && !matches.originalRows.has(row),
+  );
 
+  let candidates = pairByKey({ rows, items }, getIdentityKey, matches);
   for (const keyFields of PARTIAL_MATCH_FIELDS) {
     candidates = pairByKey(candidates, createKeyFunction(keyFields, rows), matches, isUnambiguous);
   }

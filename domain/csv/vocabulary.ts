@@ -16,7 +16,7 @@ const HEADER_SYNONYMS: Record<ItemField, string> = {
   unit: 'units,UOM,unit of measure',
   step: 'quantity step,増減単位,増減幅,刻み,ステップ',
   isCutLength: 'sold by cut length,切売,切売り,切り売り品',
-  note: 'notes,remark,remarks,comment,comments,memo,メモ,摘要',
+  note: 'notes',
 };
 
 /** Vaguer headers, best first. One is read only when the file has no better one for its field. */
@@ -25,6 +25,7 @@ const FALLBACK_HEADERS: Partial<Record<ItemField, string>> = {
   partNumber: 'メーカー品番,メーカー型番,MPN,model,product code,item code,SKU,商品コード',
   spec: 'size,サイズ,寸法',
   category: '種別,区分',
+  note: 'remarks,remark,comments,comment,memo,メモ,摘要',
 };
 
 const UNIT_SYNONYMS: Record<Unit, string> = {

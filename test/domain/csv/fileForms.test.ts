@@ -98,6 +98,11 @@ describe('parseItemsCsv: file forms', () => {
     expect(items).toMatchObject([{ name: '箱', partNumber: 'B1' }]);
   });
 
+  it('ignores a comment column beside the note column', () => {
+    const { items } = parseLines('Name,Part number,Comment,Note', 'Box,B1,Checked,Deep');
+    expect(items).toMatchObject([{ note: 'Deep' }]);
+  });
+
   it('joins two specification columns', () => {
     const { items } = parseLines('品名,品番,規格,仕様', 'Switch,S1,15A,White', 'Box,B1,,Deep');
     expect(items.map((item) => item.spec)).toEqual(['15A White', 'Deep']);
@@ -114,6 +119,7 @@ describe('parseItemsCsv: refused files', () => {
     ['an .xlsx file', 'workbook', Buffer.from('504b030414000600', 'hex')],
     ['an .xls file', 'workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['a PNG image', 'notText', Buffer.from('89504e470d0a1a0a0000000d4948445200000001', 'hex')],
+    ['a file with a zero byte', 'notText', Buffer.from('Name,Part number\nA\0B,1\n')],
     ['a PDF file', 'notText', Buffer.from('%PDF-1.7\n1 0 obj')],
     ['a file of no bytes', 'empty', Buffer.alloc(0)],
     ['a file of empty cells', 'empty', Buffer.from('\ufeff,,\r\n,,\r\n')],
