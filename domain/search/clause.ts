@@ -1,4 +1,5 @@
 import type { InvertedIndex, PostingList } from './invertedIndex';
+import type { Token } from './tokenizeText';
 
 /** Items that satisfy a clause, and the score that they get for it. */
 export interface Match {
@@ -7,7 +8,7 @@ export interface Match {
 }
 
 /**
- * - `essential`: a number or a code. Every result matches it.
+ * - `essential`: a number, a code or an accessory word. Every result matches it.
  * - `descriptive`: a word. It is required unless that leaves a designation without results.
  * - `optional`: it only adds to the score.
  */
@@ -22,4 +23,12 @@ export interface Clause {
 /** Returns the match for those of `keys` that are in `index`. */
 export function matchKeys(index: InvertedIndex, keys: readonly string[], score: number): Match {
   return { postingLists: keys.flatMap((key) => index.findPostingList(key) ?? []), score };
+}
+
+/** The position of a token in its query. */
+export interface TokenContext {
+  tokens: readonly Token[];
+  index: number;
+  /** True for the last token, which the user may still be typing. */
+  isUnfinished: boolean;
 }

@@ -2,15 +2,20 @@ import type { CatalogItem } from '@/domain/catalog/catalogItem';
 
 import { getSearchableText } from './searchableText';
 import { buildSequenceKey, listDimensionKeys, UNKNOWN_UNIT } from './termKeys';
-import { foldText, removeSeparators, type Token, tokenizeText } from './tokenizeText';
+import {
+  foldText,
+  isMakerNumber,
+  removeSeparators,
+  type Token,
+  tokenizeText,
+} from './tokenizeText';
 
 /** The index keys of one item. */
 export interface ItemTerms {
   /** From the part number, name and maker. */
   nameTerms: string[];
-  /** From the specification and the preset's own aliases. */
+  aliasTerms: string[];
   specTerms: string[];
-  familyTerms: string[];
   dimensionKeys: string[];
   partNumberSequenceKey: string;
   compactPartNumber: string;
@@ -30,9 +35,10 @@ interface TextAnalysis {
   dimensionKeys: string[];
 }
 
-function buildTerm(token: Token, missingUnit: string): string {
-  if (token.kind !== 'number') return token.text;
-  return token.unit ? token.value + token.unit : token.text + missingUnit;
+function listTokenTerms(token: Token, missingUnit: string): string[] {
+  if (token.kind !== 'number') return [token.text];
+  if (!token.unit) return [token.text + missingUnit];
+  return isMakerNumber(token) ? [token.value + token.unit, token.text] : [token.value + token.unit];
 }
 
 function analyzeText(text: string, missingUnit: string): TextAnalysis {
@@ -40,7 +46,7 @@ function analyzeText(text: string, missingUnit: string): TextAnalysis {
   const tokens = tokenizeText(foldedText);
   const joinedWords = foldedText.match(HYPHENATED_WORD_PATTERN)?.map(removeSeparators) ?? [];
   return {
-    terms: [...tokens.map((token) => buildTerm(token, missingUnit)), ...joinedWords],
+    terms: [...tokens.flatMap((token) => listTokenTerms(token, missingUnit)), ...joinedWords],
     dimensionKeys: listDimensionKeys(tokens),
   };
 }
@@ -56,18 +62,18 @@ function analyzePresetText(text: string): TextAnalysis {
 }
 
 function extractItemTerms(item: CatalogItem): ItemTerms {
-  const { names, specs, presetAliases, familyAliases, isPresetText } = getSearchableText(item);
+  const { names, specs, aliases, isPresetText } = getSearchableText(item);
   const analyzeItemText = isPresetText ? analyzePresetText : analyzeTypedText;
   const nameAnalyses = [
     ...[item.partNumber, ...names].map(analyzeItemText),
     analyzeTypedText(item.maker),
   ];
-  const specAnalyses = [...specs, ...presetAliases].map(analyzeItemText);
+  const specAnalyses = specs.map(analyzeItemText);
   const foldedPartNumber = foldText(item.partNumber);
   return {
     nameTerms: nameAnalyses.flatMap(({ terms }) => terms),
+    aliasTerms: aliases.flatMap((alias) => analyzePresetText(alias).terms),
     specTerms: specAnalyses.flatMap(({ terms }) => terms),
-    familyTerms: familyAliases.flatMap((alias) => analyzePresetText(alias).terms),
     dimensionKeys: [...nameAnalyses, ...specAnalyses].flatMap(({ dimensionKeys }) => dimensionKeys),
     partNumberSequenceKey: buildSequenceKey(tokenizeText(foldedPartNumber)),
     compactPartNumber: removeSeparators(foldedPartNumber),

@@ -1,7 +1,7 @@
 import type { Clause } from './clause';
 import type { SubstringIndex } from './invertedIndex';
 import { BONUS_SCORE } from './scores';
-import { isOptionalWord, isVocabularyPrefix, matchWord } from './wordMatches';
+import { getWordRole, isVocabularyPrefix, matchWord } from './wordMatches';
 
 const SCRIPT_RUN_PATTERN = /[ァ-ヺ]+|[^ァ-ヺ]+/g;
 const SINGLE_KANA_PATTERN = /^[ァ-ヺ]$/;
@@ -32,8 +32,7 @@ function segmentText(terms: SubstringIndex, text: string): string[] {
 }
 
 function buildWordClause(terms: SubstringIndex, word: string, isUnfinished: boolean): Clause {
-  const role = isOptionalWord(word) ? 'optional' : 'descriptive';
-  return { role, matches: matchWord(terms, word, isUnfinished) };
+  return { role: getWordRole(word), matches: matchWord(terms, word, isUnfinished) };
 }
 
 /** Returns a clause for each word of `text`, and one that rewards `text` as an unbroken phrase. */

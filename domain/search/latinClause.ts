@@ -1,9 +1,9 @@
-import { type Clause, type ClauseRole, matchKeys } from './clause';
+import { type Clause, type ClauseRole, matchKeys, type TokenContext } from './clause';
 import type { SubstringIndex } from './invertedIndex';
 import { MATCH_SCORE } from './scores';
 import type { Token } from './tokenizeText';
 import { UNIT_SYMBOLS } from './vocabulary';
-import { isOptionalWord, matchWord } from './wordMatches';
+import { getWordRole, matchWord } from './wordMatches';
 
 /** A longer word is language, such as `cable`; a shorter one is a code, such as `MLFC`. */
 const MAX_CODE_LENGTH = 4;
@@ -25,17 +25,15 @@ function getRole(word: string, previousToken?: Token, nextToken?: Token): Clause
   const precedesNumber = nextToken?.kind === 'number';
   const followsNumber = previousToken?.kind === 'number';
   const isDetachedUnit = UNIT_SYMBOLS.includes(word) && followsNumber && !precedesNumber;
-  if (isDetachedUnit || isOptionalWord(word)) return 'optional';
-  return precedesNumber || word.length <= MAX_CODE_LENGTH ? 'essential' : 'descriptive';
+  const wordRole = getWordRole(word);
+  if (isDetachedUnit || wordRole === 'optional') return 'optional';
+  return precedesNumber || word.length <= MAX_CODE_LENGTH ? 'essential' : wordRole;
 }
 
-/** Returns the clause for `word`, which is the text of `tokens[index]`. */
 export function buildLatinClause(
   terms: SubstringIndex,
   word: string,
-  tokens: readonly Token[],
-  index: number,
-  isUnfinished: boolean,
+  { tokens, index, isUnfinished }: TokenContext,
 ): Clause {
   return {
     role: getRole(word, tokens[index - 1], tokens[index + 1]),

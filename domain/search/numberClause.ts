@@ -1,42 +1,60 @@
-import { type Clause, type Match, matchKeys } from './clause';
+import { type Clause, type Match, matchKeys, type TokenContext } from './clause';
 import type { SubstringIndex } from './invertedIndex';
 import { MATCH_SCORE } from './scores';
 import { UNKNOWN_UNIT } from './termKeys';
-import type { NumberToken } from './tokenizeText';
+import { isMakerNumber, type NumberToken } from './tokenizeText';
 import { SOLID_DIAMETERS, UNIT_SPELLINGS, UNIT_SYMBOLS } from './vocabulary';
 
 const ALL_UNITS = [...UNIT_SPELLINGS.map(([unit]) => unit), ...UNIT_SYMBOLS];
-const DECIMAL_UNITS = ['sq', 'a', 'm'];
+const DECIMAL_UNITS = ['a', 'm'];
+/** Units that estimates add to a size that has none, as in `PF 16mm`. */
+const NOMINAL_SIZE_UNITS = ['mm', 'type'];
 
 /** Terms that a number matches, best first. */
 type RankedTerms = Record<'whole' | 'close' | 'loose', string[]>;
 
-/** By trade convention, `2.0` is a solid wire's diameter and `2` is a stranded wire's area. */
-function rankTermsWithoutUnit({ text, value }: NumberToken): RankedTerms {
-  const isDecimal = text.includes('.');
-  const [likelyUnit, alternativeUnit] = isDecimal ? ['mm', 'sq'] : ['sq', 'mm'];
+/**
+ * By trade convention, `2.0` is a solid wire's diameter, `2` is a stranded wire's area, and an
+ * integer that follows another number, as in `2.0×2`, is a core count.
+ */
+function rankTermsWithoutUnit({ text, value }: NumberToken, followsNumber: boolean): RankedTerms {
+  const unitlessTerms = [text, text + UNKNOWN_UNIT];
+  if (text.includes('.')) {
+    return {
+      whole: [...unitlessTerms, `${value}mm`],
+      close: [`${value}sq`, value + UNKNOWN_UNIT],
+      loose: DECIMAL_UNITS.map((unit) => value + unit),
+    };
+  }
   return {
-    whole: [text, text + UNKNOWN_UNIT, value + likelyUnit],
-    close: [value + alternativeUnit, (isDecimal ? value : `${value}.0`) + UNKNOWN_UNIT],
-    loose: (isDecimal ? DECIMAL_UNITS : ALL_UNITS).map((unit) => value + unit),
+    whole: [...unitlessTerms, value + (followsNumber ? 'c' : 'sq')],
+    close: [`${value}mm`, `${value}.0${UNKNOWN_UNIT}`],
+    loose: ALL_UNITS.map((unit) => value + unit),
   };
 }
 
-function rankTermsWithUnit({ text, value, unit }: NumberToken): RankedTerms {
-  const close = [text + UNKNOWN_UNIT];
-  // Estimates write `PF 16mm` for a nominal size, and `CV 5.5mm` for 5.5 sq.
-  if (unit === 'mm') close.push(text);
-  const loose = unit === 'mm' && !SOLID_DIAMETERS.includes(value) ? [`${value}sq`] : [];
-  return { whole: [value + unit], close, loose };
+function rankTermsWithUnit(token: NumberToken): RankedTerms {
+  const { text, value, unit } = token;
+  const isNominalSize = NOMINAL_SIZE_UNITS.includes(unit);
+  const whole = [value + unit];
+  // The suffix of a maker's number is not a unit: `WN1302SW` is not `WN1302`.
+  if (isMakerNumber(token) && !isNominalSize) return { whole, close: [], loose: [] };
+  return {
+    whole,
+    close: isNominalSize ? [text + UNKNOWN_UNIT, text] : [text + UNKNOWN_UNIT],
+    loose: unit === 'mm' && !SOLID_DIAMETERS.includes(value) ? [`${value}sq`] : [],
+  };
 }
 
-/** A number matches whole. With `isUnfinished` it also matches the start of a longer number. */
+/** A number matches whole. An unfinished one also matches the start of a longer number. */
 export function buildNumberClause(
   terms: SubstringIndex,
   token: NumberToken,
-  isUnfinished: boolean,
+  { tokens, index, isUnfinished }: TokenContext,
 ): Clause {
-  const { whole, close, loose } = (token.unit ? rankTermsWithUnit : rankTermsWithoutUnit)(token);
+  const { whole, close, loose } = token.unit
+    ? rankTermsWithUnit(token)
+    : rankTermsWithoutUnit(token, tokens[index - 1]?.kind === 'number');
   const matches: Match[] = [
     matchKeys(terms, whole, MATCH_SCORE.whole),
     matchKeys(terms, close, MATCH_SCORE.close),

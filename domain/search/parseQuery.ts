@@ -15,7 +15,7 @@ import { foldText, type Token, tokenizeText } from './tokenizeText';
 export interface ParsedQuery {
   /** Empty when the query has no letter or digit. */
   clauses: Clause[];
-  /** True when the query has a part number, or a code followed by a number, as in `PF-S 16`. */
+  /** True when the query has a part number, or a code and a number, as in `PF-S 16`. */
   hasDesignation: boolean;
 }
 
@@ -31,19 +31,21 @@ function buildTokenClauses(
   tokens: readonly Token[],
 ): Clause[] {
   const index = tokens.indexOf(token);
-  const isUnfinished = index === tokens.length - 1;
+  const context = { tokens, index, isUnfinished: index === tokens.length - 1 };
   switch (token.kind) {
     case 'number':
-      return [buildNumberClause(terms, token, isUnfinished)];
+      return [buildNumberClause(terms, token, context)];
     case 'latin':
-      return [buildLatinClause(terms, token.text, tokens, index, isUnfinished)];
+      return [buildLatinClause(terms, token.text, context)];
     case 'japanese':
-      return buildJapaneseClauses(terms, token.text, isUnfinished);
+      return buildJapaneseClauses(terms, token.text, context.isUnfinished);
   }
 }
 
-function hasCodeBeforeNumber(tokens: readonly Token[]): boolean {
-  return tokens.some(({ kind }, index) => kind === 'latin' && tokens[index + 1]?.kind === 'number');
+function hasCodeAndNumber(tokens: readonly Token[]): boolean {
+  return (
+    tokens.some(({ kind }) => kind === 'latin') && tokens.some(({ kind }) => kind === 'number')
+  );
 }
 
 export function parseQuery(searchIndex: SearchIndex, query: string): ParsedQuery {
@@ -76,6 +78,6 @@ export function parseQuery(searchIndex: SearchIndex, query: string): ParsedQuery
   );
   return {
     clauses: [...tokenClauses, ...bonusClauses],
-    hasDesignation: containedMatches.length > 0 || hasCodeBeforeNumber(tokens),
+    hasDesignation: containedMatches.length > 0 || hasCodeAndNumber(tokens),
   };
 }

@@ -1,11 +1,11 @@
 /** Added to a match score for the field in which the term occurs. */
-export const FIELD_SCORE = { name: 2, spec: 1, family: 0 } as const;
+export const FIELD_SCORE = { name: 2, alias: 1, spec: 0 } as const;
 
 /** The score of one query token. Levels are further apart than any two field scores. */
 export const MATCH_SCORE = {
-  /** The whole word, or a number in its most likely unit. */
+  /** A word, or a number in its most likely unit. */
   whole: 22,
-  /** The inside of a Japanese compound, or a number in its second most likely unit. */
+  /** The singular of a word, or a number in its second most likely unit. */
   close: 19,
   /** A number in any other unit. */
   loose: 16,

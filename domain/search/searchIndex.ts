@@ -32,8 +32,8 @@ function addItem(searchIndex: SearchIndex, item: CatalogItem, itemIndex: number)
   const itemTerms = getItemTerms(item);
   const { terms, dimensions } = searchIndex;
   for (const term of itemTerms.nameTerms) terms.addPosting(term, itemIndex, FIELD_SCORE.name);
+  for (const term of itemTerms.aliasTerms) terms.addPosting(term, itemIndex, FIELD_SCORE.alias);
   for (const term of itemTerms.specTerms) terms.addPosting(term, itemIndex, FIELD_SCORE.spec);
-  for (const term of itemTerms.familyTerms) terms.addPosting(term, itemIndex, FIELD_SCORE.family);
   for (const key of itemTerms.dimensionKeys) dimensions.addPosting(key, itemIndex);
   searchIndex.partNumberSequences.addPosting(itemTerms.partNumberSequenceKey, itemIndex);
   searchIndex.compactPartNumbers.addPosting(itemTerms.compactPartNumber, itemIndex);

@@ -9,9 +9,7 @@ import {
 export interface SearchableText {
   names: string[];
   specs: string[];
-  /** Aliases of this one preset. */
-  presetAliases: string[];
-  familyAliases: string[];
+  aliases: string[];
   /** False when the user typed any of the text. */
   isPresetText: boolean;
 }
@@ -32,8 +30,7 @@ export function getSearchableText(item: CatalogItem): SearchableText {
   const typedText: SearchableText = {
     names: [item.name],
     specs: [item.spec],
-    presetAliases: [],
-    familyAliases: [],
+    aliases: [],
     isPresetText: false,
   };
   const record = findPresetRecord(item.presetId);
@@ -46,8 +43,9 @@ export function getSearchableText(item: CatalogItem): SearchableText {
   const familyAliases = hasPresetName || hasPresetPartNumber ? listFamilyAliases(record) : [];
 
   if (hasPresetName && hasPresetPartNumber && specs.includes(item.spec)) {
-    return { names, specs, presetAliases: record.aliases ?? [], familyAliases, isPresetText: true };
+    const aliases = [...familyAliases, ...(record.aliases ?? [])];
+    return { names, specs, aliases, isPresetText: true };
   }
   const sizeFreeNames = hasPresetName ? names.map((name) => name.replace(SIZE_PATTERN, '')) : [];
-  return { ...typedText, names: [item.name, ...sizeFreeNames], familyAliases };
+  return { ...typedText, names: [item.name, ...sizeFreeNames], aliases: familyAliases };
 }

@@ -7,7 +7,7 @@ export interface NumberToken {
   text: string;
   /** `text` without trailing decimal zeros, such as `2`. */
   value: string;
-  /** The canonical unit, or an empty string. */
+  /** The canonical unit, the suffix of a maker's number (`sk` in `WK4602SK`), or empty. */
   unit: string;
 }
 
@@ -23,6 +23,8 @@ export type Token = NumberToken | WordToken;
 const NON_JAPANESE_CLASS = '\\u0000-\\u00bf×øφ\\u2000-\\u25ff\\u3000-\\u3004\\u3008-\\u3020・ー';
 
 const UNIT_WORD_SOURCE = UNIT_SPELLINGS.map(([, source]) => source).join('|');
+/** A unit symbol, or any letters after four digits. */
+const UNIT_LETTERS_SOURCE = `(?:${UNIT_SYMBOLS.join('|')})(?![a-z])|(?<=\\d{4})[a-z]+`;
 const UNIT_WORD_PATTERNS = UNIT_SPELLINGS.map(([unit, source]) => ({
   unit,
   pattern: new RegExp(`^(?:${source})$`),
@@ -33,7 +35,7 @@ const DETACHED_UNIT_PATTERN = new RegExp(
   'g',
 );
 const TOKEN_PATTERN = new RegExp(
-  `(\\d+(?:\\.\\d+)?)(?:(${UNIT_WORD_SOURCE})|(${UNIT_SYMBOLS.join('|')})(?![a-z]))?` +
+  `(\\d+(?:\\.\\d+)?)(?:(${UNIT_WORD_SOURCE})|(${UNIT_LETTERS_SOURCE}))?` +
     `|([a-z]+)|[^${NON_JAPANESE_CLASS}]+`,
   'g',
 );
@@ -48,6 +50,11 @@ export function foldText(text: string): string {
   return foldedText.replace(DETACHED_UNIT_PATTERN, '');
 }
 
+/** Returns whether `token` has the four or more digits of a maker's number, unlike a size. */
+export function isMakerNumber({ text }: NumberToken): boolean {
+  return /\d{4}/.test(text);
+}
+
 export function removeSeparators(foldedText: string): string {
   return foldedText.replace(SEPARATOR_PATTERN, '');
 }
@@ -56,13 +63,13 @@ function findCanonicalUnit(unitWord: string): string | undefined {
   return UNIT_WORD_PATTERNS.find(({ pattern }) => pattern.test(unitWord))?.unit;
 }
 
-function createToken([text, digits, unitWord, unitSymbol, latinWord]: RegExpMatchArray): Token {
+function createToken([text, digits, unitWord, unitLetters, latinWord]: RegExpMatchArray): Token {
   if (digits === undefined) return { kind: latinWord ? 'latin' : 'japanese', text };
   return {
     kind: 'number',
     text: digits,
     value: digits.includes('.') ? digits.replace(/\.?0+$/, '') : digits,
-    unit: (unitWord ? findCanonicalUnit(unitWord) : unitSymbol) ?? '',
+    unit: (unitWord ? findCanonicalUnit(unitWord) : unitLetters) ?? '',
   };
 }
 

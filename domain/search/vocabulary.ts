@@ -9,10 +9,18 @@ export const SPELLING_VARIANTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=(?:\d|mm|sq|\dc)\s?)x(?![a-z])/g, '×'],
   [/型/g, '形'],
   [/芯/g, '心'],
+  [/無シ/g, 'ナシ'],
+  [/可撓/g, '可トウ'],
+  [/遮蔽/g, '遮ヘイ'],
+  [/8角/g, '八角'],
+  [/一(?=種)/g, '1'],
+  [/二(?=種)/g, '2'],
   [/三(?=路)/g, '3'],
   [/四(?=路)/g, '4'],
   [/(?<=[34])ロ(?!ッ)/g, '路'],
   [/(?:カテゴリ|カテ|category)(?=\s?\d)/g, 'cat'],
+  // The JIS suffix of eco cables (`EEF/F`), and dimension labels (`H=44`).
+  [/(?<=e[a-z]?)\/f(?![a-z])|(?<![a-z])[dhlw]=/g, ''],
 ];
 
 /** Canonical unit, and a pattern for its spellings. The first entry that matches wins. */
@@ -22,12 +30,15 @@ export const UNIT_SPELLINGS: readonly (readonly [string, string])[] = [
   ['mm', 'mm|ミリ|m/m'],
   ['c', 'cores?|心'],
   ['p', 'pairs?|poles?|対|極'],
+  ['r', 'twisted|個ヨリ'],
   ['way', 'way|路'],
   ['gang', 'gang|連用?'],
   ['module', 'module|[個コケヶ]用'],
   ['hub', 'hub|方出?'],
   ['socket', '口'],
   ['no', '号'],
+  ['class', '種'],
+  ['type', '形'],
 ];
 
 /** Units that count only when they touch their number and end the word: `20a`, but not `20 a`. */
@@ -55,4 +66,11 @@ export const OPTIONAL_WORDS: readonly string[] = [
   ...['用', '形', '製', '付', '式', '呼び', '径', 'サイズ', '電力用', '低圧'],
   ...['露出', '隠ぺい', '隠蔽', '配管', '配線', '管内', '天井内', 'ころがし', '地中'],
   ...['for', 'with', 'type', 'size'],
+];
+
+/** Words for accessories. `E25 elbow` must find an elbow or nothing, never the conduit itself. */
+export const ACCESSORY_WORDS: readonly string[] = [
+  ...['カップリング', 'コネクタ', 'サドル', 'ベンド', 'エルボ', 'ユニバーサル', 'ロックナット'],
+  ...['ブッシング', 'キャップ', 'クリップ', 'クランプ', 'ボックス', 'カバー', '端子', '継手'],
+  ...['coupling', 'connector', 'saddle', 'bend', 'elbow', 'bushing', 'clamp', 'cover', 'terminal'],
 ];

@@ -1,8 +1,8 @@
-import { type Match, matchKeys } from './clause';
+import { type ClauseRole, type Match, matchKeys } from './clause';
 import type { SubstringIndex } from './invertedIndex';
 import { MATCH_SCORE } from './scores';
 import { foldText } from './tokenizeText';
-import { OPTIONAL_WORDS, SYNONYM_GROUPS } from './vocabulary';
+import { ACCESSORY_WORDS, OPTIONAL_WORDS, SYNONYM_GROUPS } from './vocabulary';
 
 const LATIN_WORD_PATTERN = /^[a-z]/;
 const PLURAL_SUFFIX_PATTERN = /(?<=[a-z]{3})s$|(?<=x|ch)es$/;
@@ -10,30 +10,27 @@ const MIN_SYNONYM_PREFIX_LENGTH = 2;
 
 const foldedSynonymGroups = SYNONYM_GROUPS.map((group) => group.map(foldText));
 const foldedOptionalWords = OPTIONAL_WORDS.map(foldText);
-const vocabularyWords = [...foldedSynonymGroups.flat(), ...foldedOptionalWords];
+const foldedAccessoryWords = ACCESSORY_WORDS.map(foldText);
+const vocabularyWords = [
+  ...foldedSynonymGroups.flat(),
+  ...foldedOptionalWords,
+  ...foldedAccessoryWords,
+];
 
-export function isOptionalWord(word: string): boolean {
-  return foldedOptionalWords.includes(word);
+export function getWordRole(word: string): ClauseRole {
+  if (foldedOptionalWords.includes(word)) return 'optional';
+  const isAccessory = foldedAccessoryWords.some((accessoryWord) => word.includes(accessoryWord));
+  return isAccessory ? 'essential' : 'descriptive';
 }
 
-/** Returns whether `text` is the start of a synonym or of an optional word. */
+/** Returns whether `text` is the start of a word in `vocabulary.ts`. */
 export function isVocabularyPrefix(text: string): boolean {
   return vocabularyWords.some((word) => word.startsWith(text));
 }
 
-/** The last noun of a compound names the product: `ダブルコンセント` is a `コンセント`. */
+/** Japanese compounds have no word boundaries, so any substring of a term counts as a word. */
 function matchJapaneseWord(terms: SubstringIndex, word: string): Match[] {
-  const postingLists = terms.listBySubstring(word);
-  return [
-    {
-      postingLists: postingLists.filter(({ key }) => key.endsWith(word)),
-      score: MATCH_SCORE.whole,
-    },
-    {
-      postingLists: postingLists.filter(({ key }) => !key.endsWith(word)),
-      score: MATCH_SCORE.close,
-    },
-  ];
+  return [{ postingLists: terms.listBySubstring(word), score: MATCH_SCORE.whole }];
 }
 
 function matchLatinWord(terms: SubstringIndex, word: string): Match[] {
