@@ -7,7 +7,10 @@ export function splitIntoBatches<T>(elements: readonly T[], batchSize: number): 
   );
 }
 
-/** Lets the app paint and handle input. Not for the write path: Android stops timers in the background. */
+/**
+ * Lets the app paint and handle input.
+ * The write path must not use it: Android stops timers in the background.
+ */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { orderSchema, type Order } from '@/domain/orders/order';
 import type { KeyValueStore } from '@/services/types';
 import { parseJson } from '@/storage/json';
@@ -10,6 +12,8 @@ import {
   type Manifest,
 } from '@/storage/manifest';
 import { parseNamedValue, type NamedValues } from '@/storage/namedValues';
+
+const compiledOrderSchema = z.compile(orderSchema);
 
 export type LoadFailure = 'readFailed' | 'missingManifest' | 'newerFormat';
 
@@ -87,7 +91,7 @@ export async function readOrders(
   const batch: OrderBatch = { orderBySequence: new Map(), damagedValues: [] };
   sequences.forEach((sequence, index) => {
     const text = texts[index] ?? null;
-    const order = parseJson(text, orderSchema) ?? null;
+    const order = parseJson(text, compiledOrderSchema) ?? null;
     batch.orderBySequence.set(sequence, order);
     if (order === null) batch.damagedValues.push({ key: buildOrderKey(sequence), text });
   });

@@ -86,10 +86,13 @@ export async function validateUserData(
   let validatedCount = 0;
 
   async function parseList<T>(name: keyof typeof BATCH_SIZE, schema: z.ZodType<T>): Promise<T[]> {
+    const compiledSchema = z.compile(schema);
     const records: T[] = [];
     for (const batch of splitIntoBatches(outline[name], BATCH_SIZE[name])) {
       if (records.length > 0) await yieldToEventLoop();
-      for (const record of batch) records.push(parseField(schema, record, [name, records.length]));
+      for (const record of batch) {
+        records.push(parseField(compiledSchema, record, [name, records.length]));
+      }
       validatedCount += batch.length;
       onProgress?.(validatedCount / totalCount);
     }
