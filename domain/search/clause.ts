@@ -31,4 +31,6 @@ export interface TokenContext {
   index: number;
   /** True for the last token, which the user may still be typing. */
   isUnfinished: boolean;
+  /** True after a whole part number, where estimates add remarks: `LSS9-4-48 LN`, `IV 1.6×1`. */
+  isRemark: boolean;
 }

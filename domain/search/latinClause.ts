@@ -1,7 +1,6 @@
 import { type Clause, type ClauseRole, matchKeys, type TokenContext } from './clause';
 import type { SubstringIndex } from './invertedIndex';
 import { MATCH_SCORE } from './scores';
-import type { Token } from './tokenizeText';
 import { UNIT_SYMBOLS } from './vocabulary';
 import { getWordRole, matchWord } from './wordMatches';
 
@@ -10,7 +9,7 @@ const MAX_CODE_LENGTH = 4;
 const MAX_JOINED_WORD_COUNT = 3;
 
 /** Returns the concatenations of consecutive Latin words around `index`: `vvf` for `VV-F`. */
-function listJoinedWords(tokens: readonly Token[], index: number): string[] {
+function listJoinedWords({ tokens, index }: TokenContext): string[] {
   const joinedWords: string[] = [];
   for (let wordCount = 2; wordCount <= MAX_JOINED_WORD_COUNT; wordCount += 1) {
     for (let start = Math.max(0, index - wordCount + 1); start <= index; start += 1) {
@@ -21,25 +20,26 @@ function listJoinedWords(tokens: readonly Token[], index: number): string[] {
   return joinedWords;
 }
 
-function getRole(word: string, previousToken?: Token, nextToken?: Token): ClauseRole {
-  const precedesNumber = nextToken?.kind === 'number';
-  const followsNumber = previousToken?.kind === 'number';
+function getRole(word: string, { tokens, index, isRemark }: TokenContext): ClauseRole {
+  const precedesNumber = tokens[index + 1]?.kind === 'number';
+  const followsNumber = tokens[index - 1]?.kind === 'number';
   const isDetachedUnit = UNIT_SYMBOLS.includes(word) && followsNumber && !precedesNumber;
   const wordRole = getWordRole(word);
   if (isDetachedUnit || wordRole === 'optional') return 'optional';
-  return precedesNumber || word.length <= MAX_CODE_LENGTH ? 'essential' : wordRole;
+  const isCode = precedesNumber || word.length <= MAX_CODE_LENGTH;
+  return isCode && !isRemark ? 'essential' : wordRole;
 }
 
 export function buildLatinClause(
   terms: SubstringIndex,
   word: string,
-  { tokens, index, isUnfinished }: TokenContext,
+  context: TokenContext,
 ): Clause {
   return {
-    role: getRole(word, tokens[index - 1], tokens[index + 1]),
+    role: getRole(word, context),
     matches: [
-      ...matchWord(terms, word, isUnfinished),
-      matchKeys(terms, listJoinedWords(tokens, index), MATCH_SCORE.whole),
+      ...matchWord(terms, word, context.isUnfinished),
+      matchKeys(terms, listJoinedWords(context), MATCH_SCORE.whole),
     ],
   };
 }

@@ -7,6 +7,7 @@ import { SOLID_DIAMETERS, UNIT_SPELLINGS, UNIT_SYMBOLS } from './vocabulary';
 
 const ALL_UNITS = [...UNIT_SPELLINGS.map(([unit]) => unit), ...UNIT_SYMBOLS];
 const DECIMAL_UNITS = ['a', 'm'];
+const VOLTAGE_UNITS = ['v', 'kv'];
 /** Units that estimates add to a size that has none, as in `PF 16mm`. */
 const NOMINAL_SIZE_UNITS = ['mm', 'type'];
 
@@ -50,7 +51,7 @@ function rankTermsWithUnit(token: NumberToken): RankedTerms {
 export function buildNumberClause(
   terms: SubstringIndex,
   token: NumberToken,
-  { tokens, index, isUnfinished }: TokenContext,
+  { tokens, index, isUnfinished, isRemark }: TokenContext,
 ): Clause {
   const { whole, close, loose } = token.unit
     ? rankTermsWithUnit(token)
@@ -63,7 +64,13 @@ export function buildNumberClause(
   if (isUnfinished) {
     const prefix = token.unit ? token.value + token.unit : token.text;
     matches.push({ postingLists: terms.listByPrefix(prefix), score: MATCH_SCORE.prefix });
+    // `16m` may become `16mm` or `16mm2`.
+    const completions = token.unit === 'm' ? [token.text, `${token.value}sq`] : [];
+    matches.push(matchKeys(terms, completions, MATCH_SCORE.prefix));
   }
-  // A length in meters is often the quantity, which no item states.
-  return { role: token.unit === 'm' ? 'descriptive' : 'essential', matches };
+  // CVT has the same sizes at 600 V and 6600 V, so a voltage is never a mere remark.
+  return {
+    role: isRemark && !VOLTAGE_UNITS.includes(token.unit) ? 'descriptive' : 'essential',
+    matches,
+  };
 }

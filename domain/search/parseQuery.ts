@@ -1,4 +1,5 @@
-import { type Clause, matchKeys } from './clause';
+import type { Clause, TokenContext } from './clause';
+import { buildDimensionClauses } from './dimensionClauses';
 import { buildJapaneseClauses } from './japaneseClauses';
 import { buildLatinClause } from './latinClause';
 import { buildNumberClause } from './numberClause';
@@ -7,15 +8,14 @@ import {
   matchExactPartNumber,
   matchPartNumberFragment,
 } from './partNumberMatches';
-import { BONUS_SCORE, MATCH_SCORE } from './scores';
+import { MATCH_SCORE } from './scores';
 import type { SearchIndex } from './searchIndex';
-import { listDimensionKeys } from './termKeys';
 import { foldText, type Token, tokenizeText } from './tokenizeText';
 
 export interface ParsedQuery {
   /** Empty when the query has no letter or digit. */
   clauses: Clause[];
-  /** True when the query has a part number, or a code and a number, as in `PF-S 16`. */
+  /** True when the query has a part number, or a number and a code or accessory word. */
   hasDesignation: boolean;
 }
 
@@ -25,27 +25,15 @@ const MAX_QUERY_LENGTH = 300;
 /** The first character of `sq`, `スケ` or `ミリ`, while the user is still typing the unit. */
 const UNFINISHED_UNIT_PATTERN = /(?<=\d)[sスミ]$/;
 
-function buildTokenClauses(
-  { terms }: SearchIndex,
-  token: Token,
-  tokens: readonly Token[],
-): Clause[] {
-  const index = tokens.indexOf(token);
-  const context = { tokens, index, isUnfinished: index === tokens.length - 1 };
+function buildTokenClauses({ terms }: SearchIndex, token: Token, context: TokenContext): Clause[] {
   switch (token.kind) {
     case 'number':
       return [buildNumberClause(terms, token, context)];
     case 'latin':
       return [buildLatinClause(terms, token.text, context)];
     case 'japanese':
-      return buildJapaneseClauses(terms, token.text, context.isUnfinished);
+      return buildJapaneseClauses(terms, token.text, context);
   }
-}
-
-function hasCodeAndNumber(tokens: readonly Token[]): boolean {
-  return (
-    tokens.some(({ kind }) => kind === 'latin') && tokens.some(({ kind }) => kind === 'number')
-  );
 }
 
 export function parseQuery(searchIndex: SearchIndex, query: string): ParsedQuery {
@@ -57,6 +45,18 @@ export function parseQuery(searchIndex: SearchIndex, query: string): ParsedQuery
   const tokens = chunks.flatMap((chunk) => chunk.tokens);
   if (tokens.length === 0) return { clauses: [], hasDesignation: false };
 
+  const containedMatches = matchContainedPartNumbers(searchIndex, tokens);
+  const remarkIndex = containedMatches[0]?.endIndex ?? tokens.length;
+  const getContext = (token: Token): TokenContext => {
+    const index = tokens.indexOf(token);
+    return {
+      tokens,
+      index,
+      isUnfinished: index === tokens.length - 1,
+      isRemark: index >= remarkIndex,
+    };
+  };
+
   // A part number satisfies the tokens that spell it, wherever the query puts its separators.
   const exactMatch = matchExactPartNumber(searchIndex, foldedQuery);
   const tokenClauses = chunks.flatMap((chunk) => {
@@ -65,19 +65,20 @@ export function parseQuery(searchIndex: SearchIndex, query: string): ParsedQuery
       matchPartNumberFragment(searchIndex, chunk.text, chunk.tokens),
     ];
     return chunk.tokens
-      .flatMap((token) => buildTokenClauses(searchIndex, token, tokens))
+      .flatMap((token) => buildTokenClauses(searchIndex, token, getContext(token)))
       .map(({ role, matches }) => ({ role, matches: [...matches, ...partNumberMatches] }));
   });
 
-  const containedMatches = matchContainedPartNumbers(searchIndex, tokens);
-  const dimensionMatches = listDimensionKeys(tokens).map((key) => [
-    matchKeys(searchIndex.dimensions, [key], BONUS_SCORE.phrase),
-  ]);
-  const bonusClauses = [[exactMatch], containedMatches, ...dimensionMatches].map(
-    (matches): Clause => ({ role: 'optional', matches }),
-  );
+  const numberCount = tokens.filter(({ kind }) => kind === 'number').length;
+  const essentialCount = tokenClauses.filter(({ role }) => role === 'essential').length;
   return {
-    clauses: [...tokenClauses, ...bonusClauses],
-    hasDesignation: containedMatches.length > 0 || hasCodeAndNumber(tokens),
+    clauses: [
+      ...tokenClauses,
+      ...buildDimensionClauses(searchIndex.dimensions, foldedQuery, tokens),
+      { role: 'optional', matches: [exactMatch] },
+      { role: 'optional', matches: containedMatches },
+    ],
+    hasDesignation:
+      containedMatches.length > 0 || (numberCount > 0 && essentialCount > numberCount),
   };
 }

@@ -13,21 +13,27 @@ export function matchExactPartNumber(searchIndex: SearchIndex, foldedQuery: stri
   return matchKeys(searchIndex.compactPartNumbers, keys, BONUS_SCORE.exactPartNumber);
 }
 
-/** Matches the part numbers that occur whole in the query. A longer one scores more. */
+/** The match for a part number that occurs whole in the query. */
+export interface ContainedMatch extends Match {
+  /** The index of the first query token after the part number. */
+  endIndex: number;
+}
+
+/** Returns the part numbers that occur whole in the query, longest first. A longer one scores more. */
 export function matchContainedPartNumbers(
   searchIndex: SearchIndex,
   tokens: readonly Token[],
-): Match[] {
-  const matches: Match[] = [];
-  const maxTokenCount = Math.min(tokens.length, MAX_SEQUENCE_TOKEN_COUNT);
-  for (let tokenCount = 2; tokenCount <= maxTokenCount; tokenCount += 1) {
-    const keys = tokens
-      .slice(tokenCount - 1)
-      .map((_, start) => buildSequenceKey(tokens.slice(start, start + tokenCount)));
-    const score = tokenCount * BONUS_SCORE.partNumberToken;
-    matches.push(matchKeys(searchIndex.partNumberSequences, keys, score));
+): ContainedMatch[] {
+  const matches: ContainedMatch[] = [];
+  for (let tokenCount = MAX_SEQUENCE_TOKEN_COUNT; tokenCount >= 2; tokenCount -= 1) {
+    for (let endIndex = tokens.length; endIndex >= tokenCount; endIndex -= 1) {
+      const key = buildSequenceKey(tokens.slice(endIndex - tokenCount, endIndex));
+      const postingList = searchIndex.partNumberSequences.findPostingList(key);
+      const score = tokenCount * BONUS_SCORE.partNumberToken;
+      if (postingList) matches.push({ postingLists: [postingList], score, endIndex });
+    }
   }
-  return matches.filter(({ postingLists }) => postingLists.length > 0);
+  return matches;
 }
 
 /** Matches the makers' part numbers that contain `chunk`, a piece of the query without spaces. */
@@ -37,6 +43,7 @@ export function matchPartNumberFragment(
   chunkTokens: readonly Token[],
 ): Match {
   const fragment = removeSeparators(chunk);
+  // Numbers with a unit, a decimal point or separators are sizes, which match whole.
   const isSize =
     chunkTokens.every((token) => token.kind === 'number') && !/^\d+[a-z]?$/.test(chunk);
   const isFragment = !isSize && FRAGMENT_PATTERN.test(fragment);

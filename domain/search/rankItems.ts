@@ -42,19 +42,14 @@ function collectItems(
   { scores, matchCounts }: ScoreTable,
   requiredCount: number,
 ): CatalogItem[] {
-  const itemsByScore = new Map<number, CatalogItem[]>();
+  const itemsByScore: CatalogItem[][] = [];
   for (let itemIndex = 0; itemIndex < items.length; itemIndex += 1) {
     if (matchCounts[itemIndex] !== requiredCount) continue;
     const score = scores[itemIndex]!;
-    if (score === 0) continue;
-    const group = itemsByScore.get(score);
-    if (group) group.push(items[itemIndex]!);
-    else itemsByScore.set(score, [items[itemIndex]!]);
+    if (score > 0) (itemsByScore[score] ??= []).push(items[itemIndex]!);
   }
-  const groups = [...itemsByScore]
-    .sort(([left], [right]) => right - left)
-    .map(([, group]) => group);
-  return ([] as CatalogItem[]).concat(...groups);
+  // Object.values skips the holes of the sparse array.
+  return ([] as CatalogItem[]).concat(...Object.values(itemsByScore).reverse());
 }
 
 /**

@@ -5,8 +5,9 @@
 
 /** Spellings of one word, rewritten in order in both the indexed text and the query. */
 export const SPELLING_VARIANTS: readonly (readonly [RegExp, string])[] = [
+  [/\s{2,}/g, ' '],
   [/(?<=[ァ-ヺ])ー/g, ''],
-  [/(?<=(?:\d|mm|sq|\dc)\s?)x(?![a-z])/g, '×'],
+  [/(?<=(?:\d|mm|sq|\d[acp])\s?)x(?![a-z])/g, '×'],
   [/型/g, '形'],
   [/芯/g, '心'],
   [/無シ/g, 'ナシ'],
@@ -35,14 +36,14 @@ export const UNIT_SPELLINGS: readonly (readonly [string, string])[] = [
   ['gang', 'gang|連用?'],
   ['module', 'module|[個コケヶ]用'],
   ['hub', 'hub|方出?'],
-  ['socket', '口'],
+  ['socket', '個?口'],
   ['no', '号'],
   ['class', '種'],
   ['type', '形'],
 ];
 
 /** Units that count only when they touch their number and end the word: `20a`, but not `20 a`. */
-export const UNIT_SYMBOLS: readonly string[] = ['ma', 'a', 'c', 'm', 'p', 'r', 'v', 'w'];
+export const UNIT_SYMBOLS: readonly string[] = ['kv', 'ma', 'a', 'c', 'm', 'p', 'r', 'v', 'w'];
 
 /** Solid conductor diameters in mm. Any other conductor size written with `mm` means sq. */
 export const SOLID_DIAMETERS: readonly string[] = ['0.65', '0.9', '1.2', '1.6', '2', '2.6', '3.2'];
@@ -61,10 +62,15 @@ export const SYNONYM_GROUPS: readonly (readonly string[])[] = [
   ['panasonic', 'パナソニック', 'パナ'],
 ];
 
+/** Kanji that end a modifier, as in `ステンレス製`. */
+export const SUFFIX_KANJI = '用形製付式';
+
 /** Words that estimates add around a product name. They raise a rank but never exclude an item. */
 export const OPTIONAL_WORDS: readonly string[] = [
-  ...['用', '形', '製', '付', '式', '呼び', '径', 'サイズ', '電力用', '低圧'],
-  ...['露出', '隠ぺい', '隠蔽', '配管', '配線', '管内', '天井内', 'ころがし', '地中'],
+  ...SUFFIX_KANJI,
+  ...['呼び', '径', 'サイズ', '電力', '電力用', '低圧', '塗代付'],
+  ...['露出', '隠ぺい', '隠蔽', '配管', '配線', '露出配管', '露出配線'],
+  ...['管内', '天井内', 'ころがし', '地中'],
   ...['for', 'with', 'type', 'size'],
 ];
 

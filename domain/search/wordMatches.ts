@@ -6,7 +6,6 @@ import { ACCESSORY_WORDS, OPTIONAL_WORDS, SYNONYM_GROUPS } from './vocabulary';
 
 const LATIN_WORD_PATTERN = /^[a-z]/;
 const PLURAL_SUFFIX_PATTERN = /(?<=[a-z]{3})s$|(?<=x|ch)es$/;
-const MIN_SYNONYM_PREFIX_LENGTH = 2;
 
 const foldedSynonymGroups = SYNONYM_GROUPS.map((group) => group.map(foldText));
 const foldedOptionalWords = OPTIONAL_WORDS.map(foldText);
@@ -54,9 +53,7 @@ export function matchWord(terms: SubstringIndex, word: string, isUnfinished: boo
   if (!isUnfinished) return matches;
 
   if (isLatin) matches.push({ postingLists: terms.listByPrefix(word), score: MATCH_SCORE.prefix });
-  if (word.length >= MIN_SYNONYM_PREFIX_LENGTH) {
-    const completions = listSynonyms((synonym) => synonym.startsWith(word));
-    matches.push(matchKeys(terms, completions, MATCH_SCORE.prefix));
-  }
+  const completions = listSynonyms((synonym) => synonym.startsWith(word));
+  matches.push(matchKeys(terms, completions, MATCH_SCORE.prefix));
   return matches;
 }

@@ -1,0 +1,121 @@
+import { createCases, type SearchCase, selectPresets } from './searchCase';
+
+export const EQUIPMENT_ESTIMATE_CASES: readonly SearchCase[] = [
+  ...createCases(
+    selectPresets('outlet-box', '中形四角深型', /102×102×54/),
+    'アウトレットボックス 中形四角 深型',
+    '中深 アウトレット',
+    'OB 102x102x54',
+  ),
+  ...createCases(
+    selectPresets('outlet-box', '大形四角浅型', /119×119×44/),
+    '四角アウトレットボックス 大浅',
+  ),
+  ...createCases(
+    selectPresets('outlet-box', '中形四角浅型', /Resin/),
+    '樹脂製アウトレットボックス 中浅',
+  ),
+  ...createCases(selectPresets('concrete-box', '八角', /75mm/), 'コンクリートボックス 八角 75'),
+  ...createCases(selectPresets('box-cover', '小判'), '塗代カバー 小判', '塗り代カバー 小判型'),
+  ...createCases(selectPresets('switch-box', '2個用'), 'スイッチボックス 2個用', 'SB 2ヶ用'),
+  ...createCases(selectPresets('switch-box', '1個用', /Resin/), 'スライドボックス 1個用'),
+  ...createCases(
+    selectPresets('round-box', 'E19', /3-hub/),
+    '丸形露出ボックス E19 3方出',
+    '露出丸ボックス 3方出 (E19)',
+  ),
+  ...createCases(
+    selectPresets('surface-switch-box', 'G22', /1-gang, 2-hub/),
+    '露出スイッチボックス 1個用2方出 G22',
+  ),
+  ...createCases(
+    selectPresets('pull-box', '200×200×200'),
+    'プルボックス 200×200×200',
+    'PB SS200*200*200',
+  ),
+  ...createCases(
+    selectPresets('pull-box', '300×300×200', /Stainless/),
+    'プルボックス SUS WP 300x300x200',
+    'ステンレス製防水プールボックス 300×300×200',
+  ),
+  ...createCases(
+    selectPresets('resin-pull-box', '150×150×100'),
+    '樹脂製プルボックス 150×150×100 カブセ蓋',
+  ),
+  ...createCases(selectPresets('joint-box', '大'), 'VVF用ジョイントボックス 大', 'ナイスハット 大'),
+  ...createCases(selectPresets('switch', 'WT5002'), 'コスモワイド21 埋込スイッチC(3路)', 'WT-5002'),
+  ...createCases(
+    selectPresets('switch', 'WN5001'),
+    'フルカラー埋込スイッチB(片切)',
+    'ｗｎ５００１',
+  ),
+  ...createCases(selectPresets('switch', 'WT5004K'), '四路スイッチ', '4-way switch'),
+  ...createCases(selectPresets('switch', 'WT50529'), 'コスモ ほたる 3路', '50529'),
+  ...createCases(
+    selectPresets('outlet', 'WN1302'),
+    'フルカラー埋込ダブルコンセント',
+    'パナソニック WN1302',
+  ),
+  ...createCases(
+    selectPresets('outlet', 'WTF1532WK'),
+    'アースターミナル付ダブルコンセント コスモ',
+    'WTF1532',
+  ),
+  ...createCases(selectPresets('outlet', 'WK4602SK'), '防水コンセント', '4602'),
+  ...createCases(selectPresets('plate', 'WTC7102W'), 'スイッチプレート 2連用 ホワイト'),
+  ...createCases(selectPresets('sensor', 'WTK1411WK'), '熱線センサ付自動スイッチ 親器'),
+  ...createCases(selectPresets('data-outlet', 'NR3170W'), '情報モジュラージャック CAT6'),
+  ...createCases(
+    selectPresets('ceiling-rose', 'WG1000'),
+    '角形引掛けシーリング',
+    '引っ掛けシーリング 角型',
+  ),
+  ...createCases(selectPresets('breaker', 'BS2022'), '安全ブレーカー 2P2E 20A'),
+  ...createCases(selectPresets('breaker', 'BJWA3503'), '漏電遮断器 3P 50A', 'ELB 3P50A 30mA'),
+  ...createCases(
+    selectPresets('consumer-unit', 'BQR86164'),
+    '住宅用分電盤 60A 16+4 リミッタースペース無し',
+  ),
+  ...createCases(
+    selectPresets('batten', 'LSS9-4-48'),
+    'LED照明器具 LSS9-4-48',
+    '直付型 LSS9-4-48 LN',
+  ),
+  ...createCases(selectPresets('recessed-light', 'LRS3-4-65'), 'LED埋込ベースライト LRS3-4-65'),
+  ...createCases(selectPresets('downlight', 'LRS1-08'), 'LEDダウンライト LRS1-08'),
+  ...createCases(
+    selectPresets('downlight', 'LGD3108NLE1'),
+    'ダウンライト 100形 昼白色',
+    'LGD3108N LE1',
+  ),
+  ...createCases(
+    selectPresets('led-bulb', 'E26', /60W class incandescent/),
+    'LED電球 E26 60W形 電球色',
+  ),
+  ...createCases(selectPresets('fluorescent-lamp', 'FHF32'), 'Hf蛍光灯 32W'),
+  ...createCases(selectPresets('lighting-track', 'DH0212'), 'ライティングレール 2m 白'),
+  ...createCases(selectPresets('earth-rod', 'φ14×1500'), '接地棒 14φ×1500', 'アース棒 φ14×1500mm'),
+  ...createCases(selectPresets('photocell', '200V 6A'), '自動点滅器 200V 6A'),
+  ...createCases(selectPresets('ring-sleeve', '小'), 'リングスリーブ 小', '小スリーブ'),
+  ...createCases(selectPresets('ring-terminal', 'R5.5-5'), '裸圧着端子 R5.5-5', '丸端 5.5-5'),
+  ...createCases(
+    selectPresets('push-in-connector', '3本用'),
+    '差込形コネクタ 3本用',
+    '3ワゴ',
+    '差し込みコネクター 3P',
+  ),
+  ...createCases(selectPresets('tape', '19mm', /red/), 'ビニールテープ 赤'),
+  ...createCases(selectPresets('cable-tie', '200mm', /weatherproof/), 'インシュロック 200 耐候'),
+  ...createCases(
+    selectPresets('threaded-rod', 'W3/8', /2m/),
+    '寸切りボルト 3分 2m',
+    '全ネジ W3/8×2m',
+  ),
+  ...createCases(selectPresets('recessed-light', 'LRS6-4-37'), '埋込天井灯 LRS6-4-37 LX 調光形'),
+  ...createCases(selectPresets('round-box', 'E25', /2-hub/), '丸形露出ボックス 2方出 E25 EP用'),
+  ...createCases(
+    selectPresets('outlet-box', '中形四角浅型', /102×102×44/),
+    'アウトレットボックス 中浅 塗代付',
+  ),
+  ...createCases(selectPresets('batten', 'LSS10-4-48'), '直付ベースライト 40形 LSS10-4-48 2階廊下'),
+];
