@@ -62,3 +62,12 @@ export const typeScale = {
 };
 
 export const ANIMATION_DURATION_MS = 180;
+
+/** Plain styles, since NativeWind's shadow classes give every row its own set of CSS variables. */
+export const shadows = {
+  card: { boxShadow: '0 1px 3px rgba(60, 40, 10, 0.07)' },
+  floating: { boxShadow: '0 4px 14px rgba(60, 40, 10, 0.14)' },
+};
+
+/** Content padding of a list whose rows carry their own bottom gap. */
+export const listContentStyle = { paddingHorizontal: 12, paddingTop: 6, paddingBottom: 64 };

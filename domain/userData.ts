@@ -1,5 +1,5 @@
 import type { Cart } from '@/domain/cart/cart';
-import type { CatalogItem } from '@/domain/catalog/catalogItem';
+import { isOwnItem, type CatalogItem } from '@/domain/catalog/catalogItem';
 import type { Order } from '@/domain/orders/order';
 import type { UsageStat } from '@/domain/orders/usage';
 import type { Settings } from '@/domain/settings/settings';
@@ -15,4 +15,23 @@ export interface UserData {
   items: CatalogItem[];
   /** In the order of confirmation, newest first. */
   orders: Order[];
+}
+
+export const DATA_COUNT_NAMES = [
+  'orders',
+  'ownItems',
+  'changedPresets',
+  'suppliers',
+  'cartLines',
+] as const;
+
+export function countUserData(data: UserData): Record<(typeof DATA_COUNT_NAMES)[number], number> {
+  const ownItems = data.items.filter(isOwnItem).length;
+  return {
+    orders: data.orders.length,
+    ownItems,
+    changedPresets: data.items.length - ownItems,
+    suppliers: data.suppliers.length,
+    cartLines: data.cart.lines.length,
+  };
 }

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { Language } from '@/constants/languages';
 
@@ -50,13 +50,14 @@ export interface Haptics {
 }
 
 export interface DatePickerProps {
-  value: Date;
+  initialDate: Date;
   language: Language;
   accentColor: string;
   onSelect(date: Date): void;
-  onDismiss(): void;
+  /** Called when a system dialog closes, with or without a selection. */
+  onClose(): void;
   /** Wraps a picker that is drawn inside the app; a system dialog does not use it. */
-  Container: ComponentType<{ children: React.ReactNode; onDismiss(): void }>;
+  Container: ComponentType<{ children: ReactNode }>;
 }
 
 export interface Services {

@@ -22,6 +22,11 @@ export function listCuts(line: { qty: number; cuts?: Cut[] }): Cut[] {
   return line.cuts ?? [{ length: line.qty, count: 1, tag: '' }];
 }
 
+/** One untagged cut says no more than a quantity does. */
+export function isPlainLength(cuts: readonly Cut[]): boolean {
+  return cuts.length === 1 && cuts.every((cut) => cut.count === 1 && cut.tag === '');
+}
+
 /** Adds up the counts of cuts that have the same length and tag. */
 export function combineCuts(cuts: readonly Cut[]): Cut[] {
   const cutsByKey = new Map<string, Cut>();
@@ -37,6 +42,10 @@ export function formatCuts(cuts: readonly Cut[]): string {
   return cuts
     .map(({ length, count, tag }) => `${length}m × ${count}${tag === '' ? '' : ` (${tag})`}`)
     .join(', ');
+}
+
+export function createCutForm({ length, count, tag }: Cut): CutForm {
+  return { length: String(length), count: String(count), tag };
 }
 
 export function validateCutForm(form: CutForm): ValidationResult<Cut, keyof Cut> {

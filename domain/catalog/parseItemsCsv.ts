@@ -1,7 +1,8 @@
 import Encoding from 'encoding-japanese';
 
 import { MAX_FILE_BYTES } from '@/constants/limits';
-import type { CsvError, CsvErrorCause } from '@/domain/csv/csvError';
+import type { CsvErrorCause } from '@/constants/csvErrorCauses';
+import type { CsvError } from '@/domain/csv/csvError';
 import type { CsvItem, CsvParseResult } from '@/domain/csv/csvItem';
 import { findHeader, validateHeader, type CsvHeader } from '@/domain/csv/findHeader';
 import { parseItemRecord } from '@/domain/csv/parseItemRecord';

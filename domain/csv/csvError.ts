@@ -1,23 +1,5 @@
+import type { CsvErrorCause } from '@/constants/csvErrorCauses';
 import type { ItemFields } from '@/domain/catalog/catalogItem';
-
-export type CsvErrorCause =
-  // Causes that refuse the whole file.
-  | 'tooLarge'
-  | 'workbook'
-  | 'notText'
-  | 'empty'
-  | 'missingColumn'
-  | 'duplicateColumn'
-  // Causes that reject one row.
-  | 'unclosedQuote'
-  | 'missingValue'
-  | 'tooLong'
-  | 'unknownUnit'
-  | 'invalidStep'
-  | 'invalidCutLength'
-  | 'extraCells'
-  | 'duplicateRow'
-  | 'tooManyItems';
 
 export interface CsvError {
   /** The row number that a spreadsheet shows, or null when the whole file is refused. */

@@ -3,7 +3,8 @@ import { parseQuantity } from '@/domain/cart/parseQuantity';
 import { DEFAULT_CUT_LENGTH_STEP } from '@/domain/catalog/catalogItem';
 import { validateOptionalText } from '@/domain/text/fieldError';
 
-import type { CsvError, CsvErrorCause } from './csvError';
+import type { CsvErrorCause } from '@/constants/csvErrorCauses';
+import type { CsvError } from './csvError';
 import {
   ITEM_FIELDS,
   REQUIRED_FIELDS,

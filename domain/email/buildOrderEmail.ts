@@ -5,6 +5,7 @@ import type { EmailMessage } from '@/domain/email/emailMessage';
 import { buildSalutation, buildSignature, resolveWording } from '@/domain/email/emailWording';
 import type { Order, OrderContent, OrderLine } from '@/domain/orders/order';
 import type { Settings } from '@/domain/settings/settings';
+import { formatSupplierName } from '@/domain/suppliers/supplier';
 import { joinText } from '@/domain/text/joinText';
 import { translations } from '@/locales/translations';
 
@@ -48,9 +49,10 @@ export function buildOrderEmail(
 ): EmailMessage {
   const text = translations[language].email;
   const wording = resolveWording(settings, language);
-  const { company, branch, contactName, email, cc } = content.supplierSnapshot;
+  const { contactName, email, cc } = content.supplierSnapshot;
+  const salutation = buildSalutation(contactName, wording.honorific, language);
   const paragraphs = [
-    `${joinText([company, branch], ' ')}\n${buildSalutation(contactName, wording.honorific, language)}`,
+    `${formatSupplierName(content.supplierSnapshot)}\n${salutation}`,
     wording.greeting,
     buildDeliveryBlock(content, language),
     [

@@ -1,3 +1,4 @@
+import type { CatalogItem } from '@/domain/catalog/catalogItem';
 import type { Order, OrderLine } from '@/domain/orders/order';
 
 export interface ItemOrder {
@@ -18,4 +19,10 @@ export function listItemOrders(
     if (line) itemOrders.push({ order, line });
   }
   return itemOrders;
+}
+
+/** Returns the item's quantity in its newest order, unless that was in another unit. */
+export function findLastQuantity(orders: readonly Order[], item: CatalogItem): number | undefined {
+  const line = listItemOrders(orders, item.id, 1)[0]?.line;
+  return line?.unit === item.unit ? line.qty : undefined;
 }

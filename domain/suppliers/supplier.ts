@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_COUNT } from '@/constants/limits';
 import { addressSchema, idSchema, singleLineSchema, timestampSchema } from '@/domain/fieldSchemas';
+import { joinText } from '@/domain/text/joinText';
 
 export const supplierContactSchema = z.object({
   company: singleLineSchema.min(1),
@@ -19,3 +20,11 @@ export const supplierSchema = supplierContactSchema.extend({
 
 export type SupplierContact = z.infer<typeof supplierContactSchema>;
 export type Supplier = z.infer<typeof supplierSchema>;
+
+export function formatSupplierName({ company, branch }: SupplierContact): string {
+  return joinText([company, branch], ' ');
+}
+
+export function formatSupplierDetail({ contactName, email }: SupplierContact): string {
+  return joinText([contactName, email], ' · ');
+}

@@ -1,7 +1,7 @@
 import type { TimeOfDay } from '@/constants/delivery';
 import type { Unit } from '@/constants/units';
 import { dates } from '@/locales/en/dates';
-import { formatUnit } from '@/locales/en/units';
+import { units } from '@/locales/en/units';
 
 /** Text of the order email. It must not contain `=` or `&`, at which some mail apps cut the body. */
 export const email = {
@@ -41,7 +41,7 @@ export const email = {
   formatQuantity: (quantity: number, unit: Unit): string =>
     unit === 'm' || unit === 'pcs'
       ? `${quantity}${unit}`
-      : `${quantity} ${formatUnit(unit, quantity)}`,
+      : `${quantity} ${units.formatUnit(unit, quantity)}`,
   formatMaker: (maker: string): string => `Maker: ${maker}`,
   formatCuts: (cuts: string): string => `Cuts: ${cuts}`,
   formatPhone: (phone: string): string => `Tel: ${phone}`,

@@ -1,6 +1,6 @@
 import type { email as englishEmail } from '@/locales/en/email';
 import { dates } from '@/locales/ja/dates';
-import { formatUnit } from '@/locales/ja/units';
+import { units } from '@/locales/ja/units';
 
 export const email: typeof englishEmail = {
   defaultWording: {
@@ -28,7 +28,7 @@ export const email: typeof englishEmail = {
   },
   timesOfDay: { firstThing: '朝一番', morning: '午前中', afternoon: '午後', asap: '至急' },
   formatItemsHeading: (count) => `注文品（${count}件）:`,
-  formatQuantity: (quantity, unit) => `${quantity}${formatUnit(unit)}`,
+  formatQuantity: (quantity, unit) => `${quantity}${units.names[unit]}`,
   formatMaker: (maker) => `メーカー: ${maker}`,
   formatCuts: (cuts) => `切断: ${cuts}`,
   formatPhone: (phone) => `TEL: ${phone}`,

@@ -1,15 +1,10 @@
-import type { Unit } from '@/constants/units';
+import type { units as englishUnits } from '@/locales/en/units';
+import { formatNumber } from '@/locales/formatNumber';
 
-export const UNIT_LABELS: Record<Unit, string> = {
-  pcs: '個',
-  m: 'm',
-  roll: '巻',
-  box: '箱',
-  set: '組',
-  rigidLength: '本',
-  bag: '袋',
+const names = { pcs: '個', m: 'm', roll: '巻', box: '箱', set: '組', rigidLength: '本', bag: '袋' };
+
+export const units: typeof englishUnits = {
+  names,
+  formatUnit: (unit) => names[unit],
+  formatQuantity: (quantity, unit) => `${formatNumber(quantity)}${names[unit]}`,
 };
-
-export function formatUnit(unit: Unit): string {
-  return UNIT_LABELS[unit];
-}

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Language } from '@/constants/languages';
+import { MAX_COUNT } from '@/constants/limits';
 import type { CartLine } from '@/domain/cart/cart';
 import { listUnmetRequirements, type ComposeRequirement } from '@/domain/cart/composeRules';
 import { resolveDelivery, resolveSupplier } from '@/domain/cart/resolveDelivery';
@@ -18,7 +19,11 @@ export function selectCartLineCount(state: RootState): number {
   return state.cart.lines.length;
 }
 
-export function selectCartEntries(state: RootState, language: Language): CartEntry[] {
+export function selectIsCartFull(state: RootState): boolean {
+  return state.cart.lines.length >= MAX_COUNT.cartLines;
+}
+
+function selectCartEntries(state: RootState, language: Language): CartEntry[] {
   const findItem = selectItemFinder(state, language);
   return state.cart.lines.flatMap((line) => {
     const item = findItem(line.itemId);

@@ -4,7 +4,7 @@ import type { Fulfillment, TimeOfDay } from '@/constants/delivery';
 import { MAX_COUNT } from '@/constants/limits';
 import type { Unit } from '@/constants/units';
 import { EMPTY_CART, type Cart, type CartLine, type Cut } from '@/domain/cart/cart';
-import { sumCutLengths } from '@/domain/cart/cuts';
+import { isPlainLength, sumCutLengths } from '@/domain/cart/cuts';
 import type { RecentSite } from '@/domain/orders/recentSites';
 import { truncateDraft } from '@/domain/text/truncateDraft';
 import { confirmOrder, deleteItem, loadOrderIntoCart, replaceUserData } from '@/redux/actions';
@@ -40,8 +40,9 @@ export const cartSlice = createSlice({
     setLineCuts(cart, { payload }: PayloadAction<{ itemId: string; cuts: Cut[] }>) {
       const line = findLine(cart, payload.itemId);
       if (!line) return;
-      line.cuts = payload.cuts;
       line.qty = sumCutLengths(payload.cuts);
+      if (isPlainLength(payload.cuts)) delete line.cuts;
+      else line.cuts = payload.cuts;
     },
     setLineNote(cart, { payload }: PayloadAction<{ itemId: string; lineNote: string }>) {
       const line = findLine(cart, payload.itemId);

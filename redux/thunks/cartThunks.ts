@@ -5,7 +5,11 @@ import { EMPTY_CART, type CartHeader } from '@/domain/cart/cart';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
 import type { Order, OrderContent } from '@/domain/orders/order';
 import { checkCartLines, loadOrderIntoCart } from '@/redux/actions';
-import { selectCartLine, selectOrderContent } from '@/redux/selectors/cartSelectors';
+import {
+  selectCartLine,
+  selectIsCartFull,
+  selectOrderContent,
+} from '@/redux/selectors/cartSelectors';
 import { selectItemFinder } from '@/redux/selectors/catalogSelectors';
 import { clearCart, removeLine, setLineQuantity } from '@/redux/slices/cartSlice';
 import { dismissToast, showToast } from '@/redux/slices/toastSlice';
@@ -36,7 +40,7 @@ export function setQuantity(
       dispatch(removeLine({ line, index: lines.indexOf(line), offersUndo }));
       return true;
     }
-    if (!line && lines.length >= MAX_COUNT.cartLines) {
+    if (!line && selectIsCartFull(getState())) {
       dispatch(showToast({ key: 'cartFull', count: MAX_COUNT.cartLines, isWarning: true }));
       return false;
     }
@@ -75,7 +79,9 @@ export function discardCart(): AppThunk {
   };
 }
 
-export function reorder(order: Order, mode: 'replace' | 'add', multiplier: number): AppThunk {
+export type ReorderMode = 'replace' | 'add';
+
+export function reorder(order: Order, mode: ReorderMode, multiplier: number): AppThunk {
   return (dispatch, getState) => {
     const { cart } = getState();
     const keptCart = mode === 'add' ? cart : EMPTY_CART;

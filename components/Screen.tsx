@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Backdrop } from '@/components/Backdrop';
+import { HeaderCard } from '@/components/HeaderCard';
+import { StorageBanners } from '@/components/StorageBanners';
+import { ToastView } from '@/components/ToastView';
+
+interface ScreenProps {
+  title: string;
+  /** A tab has no back button, and the tab bar takes its bottom inset. */
+  isTab?: boolean;
+  headerAccessory?: ReactNode;
+  headerContent?: ReactNode;
+  /** Pinned below the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  isTab = false,
+  headerAccessory,
+  headerContent,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
+      <Backdrop />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+        <HeaderCard
+          title={title}
+          onBack={isTab ? undefined : () => navigation.goBack()}
+          accessory={headerAccessory}
+        >
+          {headerContent}
+        </HeaderCard>
+        <StorageBanners />
+        <View className="flex-1">
+          {children}
+          <ToastView />
+        </View>
+        {footer ? <View className="gap-2 px-3 pb-2.5 pt-2">{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2 px-3 pb-16 pt-1.5"
+    >
+      {children}
+    </ScrollView>
+  );
+}

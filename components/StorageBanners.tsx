@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useText } from '@/hooks/useLanguage';
+import { dismissDamageReport } from '@/redux/slices/storageStatusSlice';
+import { retryFailedWrites } from '@/redux/thunks/storageThunks';
+
+export function StorageBanners(): ReactElement | null {
+  const { app: text, common } = useText();
+  const dispatch = useAppDispatch();
+  const hasWriteFailure = useAppSelector((state) => state.storageStatus.hasWriteFailure);
+  const damagedKeys = useAppSelector((state) => state.storageStatus.damagedKeys);
+  if (!hasWriteFailure && damagedKeys.length === 0) return null;
+
+  return (
+    <View className="gap-2 px-3 py-1">
+      {hasWriteFailure && (
+        <Notice
+          tone="error"
+          title={text.notSavedTitle}
+          message={text.notSavedMessage}
+          action={{ label: common.retry, onPress: () => void dispatch(retryFailedWrites()) }}
+        />
+      )}
+      {damagedKeys.length > 0 && (
+        <Notice
+          title={text.damagedTitle}
+          message={text.formatDamagedMessage(
+            listDamagedAreas(damagedKeys).map((area) => text.dataAreas[area]),
+          )}
+          action={{ label: common.ok, onPress: () => dispatch(dismissDamageReport()) }}
+        />
+      )}
+    </View>
+  );
+}
+
+const DATA_AREAS = [
+  'settings',
+  'suppliers',
+  'usage',
+  'cart',
+  'pendingOrder',
+  'items',
+  'order',
+] as const;
+
+/** A storage key starts with the name of the data that it holds. */
+function listDamagedAreas(keys: readonly string[]): (typeof DATA_AREAS)[number][] {
+  return DATA_AREAS.filter((area) => keys.some((key) => key.startsWith(area)));
+}
