@@ -1,0 +1,88 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { FlatList } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
+
+import type { TabScreenProps } from '@/app/navigation/routes';
+import { CartLineCard } from '@/app/screens/cart/CartLineCard';
+import { ComposeFooter } from '@/app/screens/cart/ComposeFooter';
+import { DeliverySection } from '@/app/screens/cart/DeliverySection';
+import { LineNotices } from '@/app/screens/cart/LineNotices';
+import { BrowseCatalogButton } from '@/components/BrowseCatalogButton';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Pill } from '@/components/Pill';
+import { Screen } from '@/components/Screen';
+import { ANIMATION_DURATION_MS, listContentStyle } from '@/constants/theme';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useText } from '@/hooks/useLanguage';
+import { discardCart } from '@/redux/thunks/cartThunks';
+
+const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
+
+export function CartScreen({ route }: TabScreenProps<'Cart'>): ReactElement {
+  const { cart: text, tabs, common } = useText();
+  const dispatch = useAppDispatch();
+  const itemIds = useAppSelector(
+    (state) => state.cart.lines.map((line) => line.itemId),
+    shallowEqual,
+  );
+  const listRef = useRef<FlatList<string>>(null);
+  const highlight = route.params?.highlight;
+
+  useEffect(() => {
+    if (!highlight) return;
+    if (highlight.itemId === undefined) listRef.current?.scrollToEnd();
+    else listRef.current?.scrollToItem({ item: highlight.itemId, viewPosition: 0.3 });
+  }, [highlight]);
+
+  if (itemIds.length === 0) {
+    return (
+      <Screen isTab title={tabs.Cart}>
+        <LineNotices />
+        <EmptyState icon="cart" title={text.emptyTitle} message={text.emptyMessage}>
+          <BrowseCatalogButton />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      isTab
+      title={tabs.Cart}
+      headerAccessory={
+        <>
+          <Pill label={common.formatLineCount(itemIds.length)} />
+          <Button
+            variant="text"
+            label={text.clear}
+            accessibilityLabel={text.clearLabel}
+            onPress={() => dispatch(discardCart())}
+          />
+        </>
+      }
+      footer={<ComposeFooter onShowDelivery={() => listRef.current?.scrollToEnd()} />}
+    >
+      <LineNotices />
+      {/* Not a recycling list: each row holds a text input. */}
+      <Animated.FlatList
+        ref={listRef}
+        data={itemIds}
+        keyExtractor={(itemId) => itemId}
+        renderItem={({ item: itemId }) => (
+          <CartLineCard itemId={itemId} isHighlighted={itemId === highlight?.itemId} />
+        )}
+        ListFooterComponent={DeliverySection}
+        itemLayoutAnimation={ROW_TRANSITION}
+        initialNumToRender={6}
+        removeClippedSubviews={false}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
+        contentContainerStyle={listContentStyle}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Screen>
+  );
+}
