@@ -31,4 +31,24 @@ const nodeProject = {
   },
 };
 
-module.exports = { projects: [nodeProject] };
+/** `*.test.tsx` files render screens, once per platform, compiled as the phone bundle is. */
+function createPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  return {
+    ...sharedConfig,
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    globalSetup: '<rootDir>/test/setup/compileStyles.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phoneEnvironment.ts'],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  testTimeout: 120_000,
+};

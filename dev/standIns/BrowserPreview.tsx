@@ -1,0 +1,23 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { App } from '@/app/App';
+import { createBrowserServices } from '@/dev/standIns/browserServices';
+import { MailAppStandIn } from '@/dev/standIns/MailAppStandIn';
+
+/** Makes text inputs behave as on a phone: they grow with their text and draw no focus ring. */
+const PHONE_LIKE_CSS = 'textarea { field-sizing: content } input, textarea { outline: none }';
+
+export function BrowserPreview(): ReactElement {
+  const [mailtoUrl, setMailtoUrl] = useState<string | null>(null);
+  const [services] = useState(() => createBrowserServices(setMailtoUrl));
+  return (
+    <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
+      <style>{PHONE_LIKE_CSS}</style>
+      <App services={services} />
+      {mailtoUrl !== null && (
+        <MailAppStandIn mailtoUrl={mailtoUrl} onReturn={() => setMailtoUrl(null)} />
+      )}
+    </View>
+  );
+}
