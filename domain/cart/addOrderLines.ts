@@ -7,6 +7,8 @@ import type { OrderLine } from '@/domain/orders/order';
 import { joinText } from '@/domain/text/joinText';
 import { truncateDraft } from '@/domain/text/truncateDraft';
 
+const NOTE_SEPARATOR = '; ';
+
 function multiplyLine(line: OrderLine, multiplier: number): CartLine {
   const { itemId, unit, lineNote, qty, cuts } = line;
   return {
@@ -18,12 +20,18 @@ function multiplyLine(line: OrderLine, multiplier: number): CartLine {
   };
 }
 
+/** Appends the parts of `second` that `first`, possibly the result of a merge, lacks. */
+function mergeNotes(first: string, second: string): string {
+  const firstParts = first.trim().split(NOTE_SEPARATOR);
+  const newParts = second.split(NOTE_SEPARATOR).filter((part) => !firstParts.includes(part));
+  return truncateDraft(joinText([...firstParts, ...newParts], NOTE_SEPARATOR));
+}
+
 function mergeLines(first: CartLine, second: CartLine): CartLine {
-  const notes = [...new Set([first.lineNote.trim(), second.lineNote])];
   return {
     ...first,
     qty: first.qty + second.qty,
-    lineNote: truncateDraft(joinText(notes, '; ')),
+    lineNote: mergeNotes(first.lineNote, second.lineNote),
     ...((first.cuts ?? second.cuts) && {
       cuts: combineCuts([...listCuts(first), ...listCuts(second)]),
     }),

@@ -9,21 +9,39 @@ export interface SiteSummary {
   orderCount: number;
 }
 
-/** Puts a heading before the orders of each local month. `orders` is newest first. */
+/** `start` (inclusive) and `end` (exclusive) are timestamps. */
+interface MonthGroup {
+  start: string;
+  end: string;
+  orders: Order[];
+}
+
+function createMonthGroup(timestamp: string): MonthGroup {
+  const date = new Date(timestamp);
+  return {
+    start: new Date(date.getFullYear(), date.getMonth(), 1).toISOString(),
+    end: new Date(date.getFullYear(), date.getMonth() + 1, 1).toISOString(),
+    orders: [],
+  };
+}
+
+/**
+ * Puts a heading before the orders of each local month. `orders` is last sent first, which differs
+ * from the order of `createdAt` after the phone's clock was corrected.
+ */
 export function insertMonthHeadings(orders: readonly Order[]): HistoryRow[] {
-  const rows: HistoryRow[] = [];
-  // Timestamps compare as text, so a Date is created only when the month changes.
-  let monthStart: string | null = null;
+  const groupsByStart = new Map<string, MonthGroup>();
+  let group: MonthGroup | undefined;
   for (const order of orders) {
-    if (monthStart === null || order.createdAt < monthStart) {
-      const createdAt = new Date(order.createdAt);
-      const heading = new Date(createdAt.getFullYear(), createdAt.getMonth(), 1);
-      monthStart = heading.toISOString();
-      rows.push(heading);
+    // Timestamps compare as text, so a Date is created only when the month changes.
+    if (!group || order.createdAt < group.start || order.createdAt >= group.end) {
+      const newGroup = createMonthGroup(order.createdAt);
+      group = groupsByStart.get(newGroup.start) ?? newGroup;
+      groupsByStart.set(group.start, group);
     }
-    rows.push(order);
+    group.orders.push(order);
   }
-  return rows;
+  return [...groupsByStart.values()].flatMap((month) => [new Date(month.start), ...month.orders]);
 }
 
 /** Returns each site once, most recently ordered first. `orders` is newest first. */
