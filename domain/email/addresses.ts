@@ -2,8 +2,9 @@ import { MAX_COUNT, MAX_LENGTH } from '@/constants/limits';
 import type { FieldError } from '@/domain/text/fieldError';
 
 const ADDRESS_SEPARATORS = /[,;、\s]+/;
-// The local part may hold consecutive dots, as older Japanese carrier addresses do.
-const ADDRESS_PATTERN = /^[\w!#$%&'*+/=?^`{|}~.-]+@([a-z\d]+(-+[a-z\d]+)*\.)+[a-z][a-z\d-]+$/i;
+// The local part may hold consecutive or trailing dots, as older Japanese carrier addresses do.
+const ADDRESS_PATTERN =
+  /^(?!\.)[\w!#$%&'*+/=?^`{|}~.-]+@([a-z\d]+(-+[a-z\d]+)*\.)+[a-z][a-z\d-]+$/i;
 
 export function isValidAddress(address: string): boolean {
   return address.length <= MAX_LENGTH.address && ADDRESS_PATTERN.test(address);

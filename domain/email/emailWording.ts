@@ -16,8 +16,13 @@ export function resolveWording(settings: Settings, language: Language): EmailWor
   };
 }
 
+/** A Latin honorific must be a word of its own: "Hassan" does not end with the honorific "san". */
+function endsWithHonorific(contactName: string, honorific: string): boolean {
+  return contactName.endsWith(/^[a-z]/i.test(honorific) ? ` ${honorific}` : honorific);
+}
+
 function appendHonorific(contactName: string, honorific: string): string {
-  if (contactName.endsWith(honorific) || COMMON_HONORIFIC_SUFFIX.test(contactName)) {
+  if (endsWithHonorific(contactName, honorific) || COMMON_HONORIFIC_SUFFIX.test(contactName)) {
     return contactName;
   }
   return honorific.startsWith('-') ? contactName + honorific : `${contactName} ${honorific}`;

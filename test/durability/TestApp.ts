@@ -15,20 +15,9 @@ import type { Services, SharedFile } from '@/services/types';
 import type { ProgressListener } from '@/storage/batches';
 import type { StoredState } from '@/storage/namedValues';
 import { FakeKeyValueStore } from '@/test/fakes/FakeKeyValueStore';
+import { createFakeServices } from '@/test/fakes/fakeServices';
 
 export function ignoreProgress(): void {}
-
-export function createServices(keyValueStore: FakeKeyValueStore): Services {
-  return {
-    keyValueStore,
-    mailLauncher: { open: async () => {} },
-    fileSharer: { share: async () => {} },
-    filePicker: { pick: async () => null },
-    clipboard: { copyText: async () => {} },
-    haptics: { playTick() {}, playSuccess() {} },
-    DatePicker: () => null,
-  };
-}
 
 /** The real store, thunks and persistence on a `FakeKeyValueStore`, with no screens. */
 export class TestApp {
@@ -46,7 +35,7 @@ export class TestApp {
 
   /** Resolves as `openStore` does, before the orders load. */
   static async open(storage: FakeKeyValueStore): Promise<TestApp> {
-    const services = createServices(storage);
+    const services = createFakeServices(storage);
     const result = await openStore(services);
     if (result.status !== 'opened') throw new Error(`openStore returned ${result.status}`);
     return new TestApp(result.store, services, storage);

@@ -3,8 +3,9 @@ import { openStore } from '@/redux/openStore';
 import { exportBackup, importBackup } from '@/redux/thunks/backupThunks';
 import { removeOrder } from '@/redux/thunks/orderThunks';
 import { buildItem, buildOrder, buildUserData } from '@/test/durability/builders';
-import { createServices, ignoreProgress, TestApp } from '@/test/durability/TestApp';
+import { ignoreProgress, TestApp } from '@/test/durability/TestApp';
 import type { FakeKeyValueStore } from '@/test/fakes/FakeKeyValueStore';
+import { createFakeServices } from '@/test/fakes/fakeServices';
 
 const DATA = buildUserData({ orderCount: 250 });
 const NEW_ORDER = buildOrder(1_000, [buildItem(0)]);
@@ -37,7 +38,7 @@ test('a fresh install opens with the defaults and no report', async () => {
 
 describe('a load that fails writes nothing', () => {
   async function expectFailure(status: string): Promise<void> {
-    expect(await openStore(createServices(storage))).toEqual({ status });
+    expect(await openStore(createFakeServices(storage))).toEqual({ status });
     await new Promise(setImmediate);
     expect(storage.changedKeys).toEqual([]);
   }
