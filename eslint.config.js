@@ -44,7 +44,21 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message:
+            'Await fc.assert: it returns a promise, and an unawaited failure passes the test.',
+        },
+      ],
+    },
+  },
   ...layerRules,
   ...LEAVES.map((leaf) => buildImportRule(leaf, LAYERS)),
   {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { Backdrop } from '@/components/Backdrop';
 import { HeaderCard } from '@/components/HeaderCard';
 import { StorageBanners } from '@/components/StorageBanners';
 import { ToastView } from '@/components/ToastView';
+import { useThemeColors } from '@/hooks/useThemeColors';
 
 interface ScreenProps {
   title: string;
@@ -17,6 +19,24 @@ interface ScreenProps {
   /** Pinned below the content. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+/** Softens the edge at which the content scrolls under the footer. */
+function FooterFade(): ReactElement {
+  const { background } = useThemeColors();
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      style={{
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        height: 18,
+        pointerEvents: 'none',
+      }}
+    />
+  );
 }
 
 export function Screen({
@@ -43,9 +63,10 @@ export function Screen({
         <StorageBanners />
         <View className="flex-1">
           {children}
+          {footer ? <FooterFade /> : null}
           <ToastView />
         </View>
-        {footer ? <View className="gap-2 px-3 pb-2.5 pt-2">{footer}</View> : null}
+        {footer ? <View className="gap-2 px-3 pb-2.5 pt-1">{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -38,6 +38,7 @@ export function StorageBanners(): ReactElement | null {
 }
 
 const DATA_AREAS = [
+  'manifest',
   'settings',
   'suppliers',
   'usage',

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import type { TabParams } from '@/app/navigation/routes';
 import { AppText } from '@/components/AppText';
@@ -69,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       className="flex-row border-t border-divider bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
@@ -31,6 +31,8 @@ export function EditorScreen<Result>({
   const navigation = useNavigation();
   const text = useText();
   const [isSaved, setIsSaved] = useState(false);
+  // A second tap can arrive before the render that updates `isSaved`.
+  const isSavedRef = useRef(false);
   const isFinished = isSaved || isDeleted;
 
   useDiscardGuard(form.isDirty && !isFinished);
@@ -39,8 +41,9 @@ export function EditorScreen<Result>({
   }, [isFinished, navigation]);
 
   function saveForm(): void {
-    const result = isFinished ? null : form.submit();
+    const result = isSavedRef.current || isDeleted ? null : form.submit();
     if (result === null) return;
+    isSavedRef.current = true;
     onSave(result);
     setIsSaved(true);
   }

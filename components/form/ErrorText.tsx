@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -23,6 +23,18 @@ function formatFieldError(error: FieldError, text: Translation['fieldErrors']): 
   }
 }
 
+function ErrorMessage({ message }: { message: string }): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View role="alert" className="flex-row gap-1.5 py-1">
+      <Icon name="alert-circle" color="error" size={18} />
+      <AppText variant="label" color="error" className="flex-1">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
 export function ErrorText({
   error,
 }: {
@@ -31,11 +43,8 @@ export function ErrorText({
   const text = useText();
   if (error === undefined) return null;
   return (
-    <View role="alert" aria-live="polite" className="flex-row gap-1.5 py-1">
-      <Icon name="alert-circle" color="error" size={18} />
-      <AppText variant="label" color="error" className="flex-1">
-        {typeof error === 'string' ? error : formatFieldError(error, text.fieldErrors)}
-      </AppText>
-    </View>
+    <ErrorMessage
+      message={typeof error === 'string' ? error : formatFieldError(error, text.fieldErrors)}
+    />
   );
 }

@@ -19,7 +19,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
     <View className="flex-row items-center gap-2 rounded-control bg-inputBackground pl-3">
       <Icon name="search" color="textSecondary" size={20} />
       <Input
-        role="searchbox"
+        accessibilityRole="search"
         aria-label={label}
         returnKeyType="search"
         maxFontSizeMultiplier={2}

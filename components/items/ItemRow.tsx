@@ -3,10 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { describeItem, ItemSummary } from '@/components/items/ItemSummary';
+import { ItemSummary } from '@/components/items/ItemSummary';
 import { Stepper } from '@/components/items/Stepper';
 import type { CartLine } from '@/domain/cart/cart';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
+import { describeItem } from '@/domain/catalog/describeItem';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { selectCartLine } from '@/redux/selectors/cartSelectors';

@@ -4,19 +4,17 @@ import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { describeItem } from '@/components/items/ItemSummary';
 import { QuantitySheet } from '@/components/items/QuantitySheet';
 import { MAX_QUANTITY } from '@/constants/limits';
 import type { CartLine } from '@/domain/cart/cart';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
+import { describeItem } from '@/domain/catalog/describeItem';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
 import { useRepeatPress } from '@/hooks/useRepeatPress';
 import { useSheet } from '@/hooks/useSheet';
 import { formatNumber } from '@/locales/formatNumber';
 import { stepQuantity } from '@/redux/thunks/cartThunks';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 const APPEARANCES = {
   disabled: { className: 'bg-inputBackground', color: 'textSecondary' },
@@ -97,7 +95,12 @@ export function Stepper({ item, line, isInCartList = false }: StepperProps): Rea
       accessibilityRole="adjustable"
       aria-label={text.stepper.formatLabel(description)}
       aria-valuetext={text.units.formatQuantity(quantity, item.unit)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={[
+        { name: 'increment', label: text.stepper.increase },
+        { name: 'decrement', label: text.stepper.decrease },
+        { name: 'activate', label: text.stepper.setQuantity },
+      ]}
+      onAccessibilityTap={editQuantity}
       onAccessibilityAction={handleAccessibilityAction}
       className="flex-row items-center"
     >

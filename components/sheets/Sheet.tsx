@@ -40,7 +40,7 @@ export function Sheet({ onDismiss, children }: SheetProps): ReactElement {
       entering={FadeIn.duration(ANIMATION_DURATION_MS)}
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
       style={StyleSheet.absoluteFill}
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
     >
       <View className="absolute inset-0 bg-black/50">

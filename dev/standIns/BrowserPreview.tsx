@@ -8,11 +8,18 @@ import { MailAppStandIn } from '@/dev/standIns/MailAppStandIn';
 /** Makes text inputs behave as on a phone: they grow with their text and draw no focus ring. */
 const PHONE_LIKE_CSS = 'textarea { field-sizing: content } input, textarea { outline: none }';
 
+const PHONE_FRAME_STYLE = {
+  flex: 1,
+  maxWidth: 480,
+  marginHorizontal: 'auto',
+  overflow: 'hidden',
+} as const;
+
 export function BrowserPreview(): ReactElement {
   const [mailtoUrl, setMailtoUrl] = useState<string | null>(null);
   const [services] = useState(() => createBrowserServices(setMailtoUrl));
   return (
-    <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
+    <View style={PHONE_FRAME_STYLE}>
       <style>{PHONE_LIKE_CSS}</style>
       <App services={services} />
       {mailtoUrl !== null && (

@@ -1,6 +1,6 @@
 import { BrowserDatePicker } from '@/dev/standIns/BrowserDatePicker';
 import { keyValueStore } from '@/services/device/keyValueStore';
-import type { FilePicker, FileSharer, Services } from '@/services/types';
+import { NoMailAppError, type FilePicker, type FileSharer, type Services } from '@/services/types';
 
 const fileSharer: FileSharer = {
   async share({ name, mimeType, text }) {
@@ -30,7 +30,12 @@ const filePicker: FilePicker = {
 /** AsyncStorage is the real library, which uses `localStorage` in a browser. */
 export function createBrowserServices(showMailApp: (mailtoUrl: string) => void): Services {
   return {
-    mailLauncher: { open: async (mailtoUrl) => showMailApp(mailtoUrl) },
+    mailLauncher: {
+      async open(mailtoUrl) {
+        if (location.search === '?noMailApp') throw new NoMailAppError('The URL has ?noMailApp');
+        showMailApp(mailtoUrl);
+      },
+    },
     keyValueStore,
     fileSharer,
     filePicker,

@@ -25,7 +25,7 @@ export interface SiteTotals {
 }
 
 /** Returns the prefix that every local date of `period` has. */
-function getDatePrefix(period: TotalsPeriod, now: Date): string {
+export function getDatePrefix(period: TotalsPeriod, now: Date): string {
   if (period === 'all') return '';
   const month = now.getMonth() - (period === 'lastMonth' ? 1 : 0);
   return formatLocalDate(new Date(now.getFullYear(), month, 1)).slice(0, 'YYYY-MM'.length);

@@ -26,6 +26,7 @@ export const catalogText = {
     formatNoMatchMessage: (query: string): string =>
       `“${query}” is not in the catalogue. You can still order it as your own item.`,
     addUnlisted: 'Add as my item',
+    addIfUnlisted: 'Not listed? Add your own item',
     noOwnItems: {
       title: 'No items of your own',
       message: 'Add the parts that you order, or bring in the office’s list.',
@@ -37,6 +38,8 @@ export const catalogText = {
   },
   stepper: {
     quantity: 'Quantity',
+    increase: 'Increase',
+    decrease: 'Decrease',
     setQuantity: 'Set quantity',
     formatLabel: (item: string): string => `Quantity of ${item}`,
     formatIncrease: (item: string): string => `Increase ${item}`,

@@ -6,6 +6,7 @@ export const orderingText = {
     emptyMessage: 'Tap + on an item to start an order.',
     clear: 'Clear',
     clearLabel: 'Clear the cart',
+    checkThisLine: 'Check this line',
     addNote: 'Add a note',
     formatNoteLabel: (item: string): string => `Note for ${item}`,
     formatRemoveLabel: (item: string): string => `Remove ${item}`,

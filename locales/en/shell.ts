@@ -52,6 +52,7 @@ export const shellText = {
     formatDamagedMessage: (areas: string[]): string =>
       `Affected: ${areas.join(', ')}. The rest is intact. A backup can bring it back.`,
     dataAreas: {
+      manifest: 'the index (now rebuilt)',
       settings: 'settings',
       suppliers: 'suppliers',
       usage: 'Frequent',

@@ -9,7 +9,8 @@ export const toasts = {
     `Check the cart: ${formatCount(count, 'line')} not as ordered`,
   staleLinesRemoved: (count: number): string =>
     `${formatCount(count, 'line')} removed from the cart because the item changed`,
-  lineRemoved: 'Removed from the cart',
+  linesRemoved: (count: number): string =>
+    count === 1 ? 'Removed from the cart' : `${count} lines removed from the cart`,
   cartCleared: 'Cart cleared',
   cartFull: (count: number): string =>
     `The cart holds at most ${count} lines. Send this order first.`,

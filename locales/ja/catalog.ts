@@ -25,6 +25,7 @@ export const catalogText: typeof englishText = {
     formatNoMatchMessage: (query) =>
       `「${query}」はカタログにありません。マイ品目に追加すれば注文できます。`,
     addUnlisted: 'マイ品目に追加',
+    addIfUnlisted: '見つからないときは品目を追加',
     noOwnItems: {
       title: 'マイ品目はまだありません',
       message: 'いつもの材料を追加するか、事務所の一覧を取り込みましょう。',
@@ -33,6 +34,8 @@ export const catalogText: typeof englishText = {
   },
   stepper: {
     quantity: '数量',
+    increase: '増やす',
+    decrease: '減らす',
     setQuantity: '数量を確定',
     formatLabel: (item) => `${item}の数量`,
     formatIncrease: (item) => `${item}を増やす`,

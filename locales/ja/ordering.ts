@@ -7,6 +7,7 @@ export const orderingText: typeof englishText = {
     emptyMessage: '品目の＋を押して注文を始めましょう。',
     clear: '空にする',
     clearLabel: 'カートを空にする',
+    checkThisLine: 'この品目を確認',
     addNote: 'メモを追加',
     formatNoteLabel: (item) => `${item}のメモ`,
     formatRemoveLabel: (item) => `${item}をカートから外す`,

@@ -49,6 +49,7 @@ export const shellText: typeof englishText = {
     formatDamagedMessage: (areas) =>
       `対象: ${areas.join('、')}。ほかのデータは無事です。バックアップから戻せます。`,
     dataAreas: {
+      manifest: '索引（修復済み）',
       settings: '設定',
       suppliers: '仕入先',
       usage: 'よく使う',

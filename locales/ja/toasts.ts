@@ -8,7 +8,8 @@ export const toasts: typeof englishToasts = {
   itemsMissing: (count) => `${count}件の品目はカタログにありません`,
   linesNeedCheck: (count) => `${count}件が前回と異なります。カートを確認してください`,
   staleLinesRemoved: (count) => `品目が変更されたため、${count}件をカートから外しました`,
-  lineRemoved: 'カートから外しました',
+  linesRemoved: (count) =>
+    count === 1 ? 'カートから外しました' : `${count}品目をカートから外しました`,
   cartCleared: 'カートを空にしました',
   cartFull: (count) => `カートは${count}件までです。先にこの注文を送ってください。`,
   itemSaved: '品目を保存しました',

@@ -11,6 +11,11 @@ import { confirmOrder, deleteItem, loadOrderIntoCart, replaceUserData } from '@/
 import { saveItem } from '@/redux/slices/itemsSlice';
 import { deleteSupplier, saveSupplier } from '@/redux/slices/suppliersSlice';
 
+export interface RemovedLine {
+  line: CartLine;
+  index: number;
+}
+
 function findLine(cart: Cart, itemId: string): CartLine | undefined {
   return cart.lines.find((line) => line.itemId === itemId);
 }
@@ -48,15 +53,15 @@ export const cartSlice = createSlice({
       const line = findLine(cart, payload.itemId);
       if (line) line.lineNote = truncateDraft(payload.lineNote);
     },
-    removeLine(
-      cart,
-      { payload }: PayloadAction<{ line: CartLine; index: number; offersUndo: boolean }>,
-    ) {
+    removeLine(cart, { payload }: PayloadAction<RemovedLine & { offersUndo: boolean }>) {
       dropLine(cart, payload.line.itemId);
     },
-    restoreLine(cart, { payload }: PayloadAction<{ line: CartLine; index: number }>) {
-      dropLine(cart, payload.line.itemId);
-      insertLine(cart, payload.line, payload.index);
+    /** The payload lists the most recent removal first. */
+    restoreLines(cart, { payload: removedLines }: PayloadAction<RemovedLine[]>) {
+      for (const { line, index } of removedLines) {
+        dropLine(cart, line.itemId);
+        insertLine(cart, line, index);
+      }
     },
     /** The payload is the discarded cart, for Undo. */
     clearCart(_cart, _action: PayloadAction<Cart>) {
@@ -123,7 +128,7 @@ export const {
   setLineCuts,
   setLineNote,
   removeLine,
-  restoreLine,
+  restoreLines,
   clearCart,
   restoreCart,
   setHeaderText,

@@ -2,10 +2,16 @@ import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@r
 
 import type { ToastKey } from '@/locales/translations';
 import { confirmOrder, deleteItem, loadOrderIntoCart, replaceUserData } from '@/redux/actions';
-import { clearCart, removeLine, restoreCart, restoreLine } from '@/redux/slices/cartSlice';
+import {
+  clearCart,
+  removeLine,
+  restoreCart,
+  restoreLines,
+  type RemovedLine,
+} from '@/redux/slices/cartSlice';
 import { importItems, resetPresets, restorePreset, saveItem } from '@/redux/slices/itemsSlice';
 import { deleteOrder, restoreOrder } from '@/redux/slices/ordersSlice';
-import { reportWriteFailure } from '@/redux/slices/storageStatusSlice';
+import { reportWriteFailure, reportWriteSuccess } from '@/redux/slices/storageStatusSlice';
 import { hideFromFrequent, showInFrequent } from '@/redux/slices/usageSlice';
 
 export interface Toast {
@@ -28,6 +34,17 @@ function buildReorderToast({ payload }: ReturnType<typeof loadOrderIntoCart>): T
   return notices.length > 0
     ? { key: 'linesNeedCheck', count: notices.length, isWarning: true, undoAction }
     : { key: 'orderLoaded', undoAction };
+}
+
+/** Extends the Undo of an earlier removal, since a double tap also removes the next line. */
+function buildRemovalToast(toast: Toast | null, removedLine: RemovedLine): Toast {
+  const earlierLines = restoreLines.match(toast?.undoAction) ? toast.undoAction.payload : [];
+  const removedLines = [removedLine, ...earlierLines];
+  return {
+    key: 'linesRemoved',
+    count: removedLines.length,
+    undoAction: restoreLines(removedLines),
+  };
 }
 
 export const toastSlice = createSlice({
@@ -56,7 +73,7 @@ export const toastSlice = createSlice({
         count: payload.length,
       }))
       .addCase(removeLine, (toast, { payload }) =>
-        payload.offersUndo ? { key: 'lineRemoved', undoAction: restoreLine(payload) } : toast,
+        payload.offersUndo ? buildRemovalToast(toast, payload) : toast,
       )
       .addCase(clearCart, (_toast, { payload: previousCart }) => ({
         key: 'cartCleared',
@@ -74,7 +91,8 @@ export const toastSlice = createSlice({
       .addCase(reportWriteFailure, (toast) =>
         toast?.undoAction ? toast : { key: 'writeFailed', isWarning: true },
       )
-      .addMatcher(isAnyOf(restoreLine, restoreCart, restoreOrder, showInFrequent), () => null),
+      .addCase(reportWriteSuccess, (toast) => (toast?.key === 'writeFailed' ? null : toast))
+      .addMatcher(isAnyOf(restoreLines, restoreCart, restoreOrder, showInFrequent), () => null),
 });
 
 export const { showToast, dismissToast } = toastSlice.actions;

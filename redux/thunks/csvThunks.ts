@@ -13,6 +13,9 @@ import type { AppThunk } from '@/redux/store';
 import type { PickedFile } from '@/services/types';
 import { yieldToEventLoop, type ProgressListener } from '@/storage/batches';
 
+/** In code points, which keeps a file name under 255 bytes. */
+const MAX_TITLE_LENGTH = 50;
+
 export type CsvPickResult =
   | { status: 'canceled' }
   | { status: 'unreadable' }
@@ -72,12 +75,13 @@ export function saveImportedItems(
   };
 }
 
-export function shareCsv(
-  contentName: 'items' | 'site-totals',
-  text: string,
-): AppThunk<Promise<void>> {
+/** `title` goes into the file name, without the characters that a file name or URL reserves. */
+export function shareCsv(title: string, text: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    const name = `sparkslip-${contentName}-${formatLocalDate(new Date())}.csv`;
+    const safeTitle = [...title.replace(/[\s\p{Cc}\\/:*?"<>|#%&[\]^`{}]+/gu, '-')]
+      .slice(0, MAX_TITLE_LENGTH)
+      .join('');
+    const name = `sparkslip-${safeTitle}-${formatLocalDate(new Date())}.csv`;
     try {
       await services.fileSharer.share({ name, mimeType: 'text/csv', text });
     } catch {

@@ -10,9 +10,9 @@ import { Input, WRAPPING_INPUT_PROPS } from '@/components/form/Input';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ItemRowContent } from '@/components/items/ItemRow';
-import { describeItem } from '@/components/items/ItemSummary';
 import { validateLineNote } from '@/domain/cart/composeRules';
 import { formatCuts } from '@/domain/cart/cuts';
+import { describeItem } from '@/domain/catalog/describeItem';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useItem } from '@/hooks/useItem';
 import { useText } from '@/hooks/useLanguage';
@@ -44,7 +44,12 @@ export const CartLineCard = memo(function CartLineCard({
 
   return (
     <Card isSelected={isHighlighted} className="mb-2">
-      <ItemRowContent item={item} line={line} isInCartList />
+      <ItemRowContent
+        item={item}
+        line={line}
+        caption={isHighlighted ? text.checkThisLine : undefined}
+        isInCartList
+      />
       <Divider />
       {line.cuts && (
         <>

@@ -20,7 +20,7 @@ import { discardCart } from '@/redux/thunks/cartThunks';
 
 const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
 
-export function CartScreen({ route }: TabScreenProps<'Cart'>): ReactElement {
+export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): ReactElement {
   const { cart: text, tabs, common } = useText();
   const dispatch = useAppDispatch();
   const itemIds = useAppSelector(
@@ -34,7 +34,8 @@ export function CartScreen({ route }: TabScreenProps<'Cart'>): ReactElement {
     if (!highlight) return;
     if (highlight.itemId === undefined) listRef.current?.scrollToEnd();
     else listRef.current?.scrollToItem({ item: highlight.itemId, viewPosition: 0.3 });
-  }, [highlight]);
+    return navigation.addListener('blur', () => navigation.setParams({ highlight: undefined }));
+  }, [highlight, navigation]);
 
   if (itemIds.length === 0) {
     return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CatalogEmptyState } from '@/app/screens/catalog/CatalogEmptyState';
 import { FilterChips } from '@/app/screens/catalog/FilterChips';
+import { Button } from '@/components/Button';
 import { SearchField } from '@/components/form/SearchField';
 import { IconButton } from '@/components/IconButton';
 import { ItemRow } from '@/components/items/ItemRow';
@@ -82,6 +83,16 @@ export function CatalogScreen(): ReactElement {
           data={visibleItems}
           keyExtractor={getItemKey}
           renderItem={renderItem}
+          ListFooterComponent={
+            query === '' ? null : (
+              <Button
+                variant="text"
+                icon="add"
+                label={text.addIfUnlisted}
+                onPress={() => navigation.navigate('ItemEditor', { unlistedText: query })}
+              />
+            )
+          }
           scrollResetKey={`${filter.group}/${filter.familyId}/${query}`}
         />
       )}

@@ -17,6 +17,7 @@ import { buildSiteTotalsCsv } from '@/domain/csv/buildSiteTotalsCsv';
 import { parseLocalDate } from '@/domain/dates/localDate';
 import {
   computeSiteTotals,
+  getDatePrefix,
   TOTALS_PERIODS,
   type SiteTotal,
   type TotalsPeriod,
@@ -79,7 +80,8 @@ export function SiteTotalsScreen({ route }: StackScreenProps<'SiteTotals'>): Rea
   );
 
   function shareTotals(): Promise<void> {
-    return dispatch(shareCsv('site-totals', buildSiteTotalsCsv(siteName, totals, language)));
+    const title = `totals-${getDatePrefix(period, parseLocalDate(today)) || 'all'}-${siteName}`;
+    return dispatch(shareCsv(title, buildSiteTotalsCsv(siteName, totals, language)));
   }
 
   return (

@@ -53,7 +53,11 @@ export function CsvPreviewList({
   plan: ItemImportPlan;
 }): ReactElement {
   const { csvImport: text } = useText();
-  const [shownStatus, setShownStatus] = useState<ItemImportStatus | null>(null);
+  // The filter belongs to one plan, so another file starts unfiltered.
+  const [filter, setFilter] = useState<{ plan: ItemImportPlan; status: ItemImportStatus } | null>(
+    null,
+  );
+  const shownStatus = filter?.plan === plan ? filter.status : null;
   const rows = shownStatus ? plan.rows.filter((row) => row.status === shownStatus) : plan.rows;
 
   return (
@@ -73,7 +77,7 @@ export function CsvPreviewList({
                 key={status}
                 label={`${text.statuses[status]} ${formatNumber(plan.counts[status])}`}
                 isSelected={status === shownStatus}
-                onPress={() => setShownStatus(status === shownStatus ? null : status)}
+                onPress={() => setFilter(status === shownStatus ? null : { plan, status })}
               />
             ))}
           </ChipGroup>

@@ -69,7 +69,7 @@ describe('buildItemsCsv: generated items', () => {
     );
   }
 
-  it.each(LANGUAGES)('restores every field from an export in %s', (language) => {
+  it.each(LANGUAGES)('restores every field from an export in %s', async (language) => {
     const property = fc.property(createItemsArbitrary(SYNTAX_CHARACTERS), (fieldsList) => {
       const ownItems = fieldsList.map((fields) => createItem('id', fields));
       expect(parseLines(buildItemsCsv(ownItems, language))).toMatchObject({
@@ -77,17 +77,17 @@ describe('buildItemsCsv: generated items', () => {
         errors: [],
       });
     });
-    fc.assert(property, { seed: 6, numRuns: 300 });
+    await fc.assert(property, { seed: 6, numRuns: 300 });
   });
 
-  it('imports as unchanged even when stored text holds control characters', () => {
+  it('imports as unchanged even when stored text holds control characters', async () => {
     const characters = [...SYNTAX_CHARACTERS, ...'\0\t\r\n\x1b\u00a0\u200b\ufeff'];
     const property = fc.property(createItemsArbitrary(characters), (fieldsList) => {
       const ownItems = fieldsList.map((fields, index) => createItem(`id-${index}`, fields));
       const { counts } = planLines(ownItems, buildItemsCsv(ownItems, 'ja'));
       expect(counts).toEqual({ new: 0, changed: 0, unchanged: ownItems.length, rejected: 0 });
     });
-    fc.assert(property, { seed: 6, numRuns: 300 });
+    await fc.assert(property, { seed: 6, numRuns: 300 });
   });
 });
 

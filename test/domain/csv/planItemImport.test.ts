@@ -140,7 +140,7 @@ describe('planItemImport: generated files with many colliding rows', () => {
       return [fields, ...rows.map((row) => fields.map((field) => row[field]))].join('\n');
     });
 
-  function assertAfterImport(assertion: (items: CatalogItem[], file: string) => void): void {
+  async function assertAfterImport(assertion: (items: CatalogItem[], file: string) => void) {
     const property = fc.property(fileArbitrary, fileArbitrary, (earlierFile, file) => {
       const ownItems = planLines([], earlierFile).itemsToSave.map((item) => ({
         ...item,
@@ -148,15 +148,17 @@ describe('planItemImport: generated files with many colliding rows', () => {
       }));
       assertion(applyPlan(ownItems, planLines(ownItems, file)), file);
     });
-    fc.assert(property, { seed: 6, numRuns: 2_000 });
+    await fc.assert(property, { seed: 6, numRuns: 2_000 });
   }
 
-  it('saves nothing on a second import', () => {
-    assertAfterImport((items, file) => expect(planLines(items, file).itemsToSave).toEqual([]));
+  it('saves nothing on a second import', async () => {
+    await assertAfterImport((items, file) =>
+      expect(planLines(items, file).itemsToSave).toEqual([]),
+    );
   });
 
-  it('leaves only valid items', () => {
-    assertAfterImport((items) => {
+  it('leaves only valid items', async () => {
+    await assertAfterImport((items) => {
       expect(catalogItemSchema.array().parse(items)).toEqual(items);
       expect(items.filter((item) => item.isCutLength && item.unit !== 'm')).toEqual([]);
     });
