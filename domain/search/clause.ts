@@ -8,8 +8,8 @@ export interface Match {
 }
 
 /**
- * - `essential`: a number, a code or an accessory word. Every result matches it.
- * - `descriptive`: a word. It is required unless that leaves a designation without results.
+ * - `essential`: a number, a code or a word that tells products apart. Every result matches it.
+ * - `descriptive`: any other word, or a remark. It is required unless that leaves a designation without results.
  * - `optional`: it only adds to the score.
  */
 export type ClauseRole = 'essential' | 'descriptive' | 'optional';

@@ -16,6 +16,7 @@ export interface ItemTerms {
   nameTerms: string[];
   aliasTerms: string[];
   specTerms: string[];
+  headNouns: string[];
   dimensionKeys: string[];
   partNumberSequenceKey: string;
   compactPartNumber: string;
@@ -24,6 +25,7 @@ export interface ItemTerms {
 }
 
 const HYPHENATED_WORD_PATTERN = /[a-z]+(?:-[a-z]+)+/g;
+const ENGLISH_WORD_PATTERN = /[a-z]{3,}/g;
 
 const termsByItem = new WeakMap<CatalogItem, ItemTerms>();
 
@@ -32,6 +34,7 @@ const analysesByPresetText = new Map<string, TextAnalysis>();
 
 interface TextAnalysis {
   terms: string[];
+  headNoun: string | undefined;
   dimensionKeys: string[];
 }
 
@@ -41,12 +44,19 @@ function listTokenTerms(token: Token, missingUnit: string): string[] {
   return isMakerNumber(token) ? [token.value + token.unit, token.text] : [token.value + token.unit];
 }
 
+/** Returns the first Japanese compound, or else the last Latin word before a comma. */
+function findHeadNoun(foldedText: string, tokens: readonly Token[]): string | undefined {
+  const compound = tokens.find(({ kind }) => kind === 'japanese');
+  return compound?.text ?? foldedText.split(',')[0]?.match(ENGLISH_WORD_PATTERN)?.pop();
+}
+
 function analyzeText(text: string, missingUnit: string): TextAnalysis {
   const foldedText = foldText(text);
   const tokens = tokenizeText(foldedText);
   const joinedWords = foldedText.match(HYPHENATED_WORD_PATTERN)?.map(removeSeparators) ?? [];
   return {
     terms: [...tokens.flatMap((token) => listTokenTerms(token, missingUnit)), ...joinedWords],
+    headNoun: findHeadNoun(foldedText, tokens),
     dimensionKeys: listDimensionKeys(tokens),
   };
 }
@@ -64,17 +74,23 @@ function analyzePresetText(text: string): TextAnalysis {
 function extractItemTerms(item: CatalogItem): ItemTerms {
   const { names, specs, aliases, isPresetText } = getSearchableText(item);
   const analyzeItemText = isPresetText ? analyzePresetText : analyzeTypedText;
-  const nameAnalyses = [
-    ...[item.partNumber, ...names].map(analyzeItemText),
+  const nameAnalyses = names.map(analyzeItemText);
+  const identityAnalyses = [
+    analyzeItemText(item.partNumber),
+    ...nameAnalyses,
     analyzeTypedText(item.maker),
   ];
+  const aliasAnalyses = aliases.map(analyzePresetText);
   const specAnalyses = specs.map(analyzeItemText);
   const foldedPartNumber = foldText(item.partNumber);
   return {
-    nameTerms: nameAnalyses.flatMap(({ terms }) => terms),
-    aliasTerms: aliases.flatMap((alias) => analyzePresetText(alias).terms),
+    nameTerms: identityAnalyses.flatMap(({ terms }) => terms),
+    aliasTerms: aliasAnalyses.flatMap(({ terms }) => terms),
     specTerms: specAnalyses.flatMap(({ terms }) => terms),
-    dimensionKeys: [...nameAnalyses, ...specAnalyses].flatMap(({ dimensionKeys }) => dimensionKeys),
+    headNouns: nameAnalyses.flatMap(({ headNoun }) => headNoun ?? []),
+    dimensionKeys: [...identityAnalyses, ...aliasAnalyses, ...specAnalyses].flatMap(
+      ({ dimensionKeys }) => dimensionKeys,
+    ),
     partNumberSequenceKey: buildSequenceKey(tokenizeText(foldedPartNumber)),
     compactPartNumber: removeSeparators(foldedPartNumber),
     isFoundByFragment: !isPresetText || item.maker !== '',

@@ -2,10 +2,11 @@ import { type Clause, type ClauseRole, matchKeys, type TokenContext } from './cl
 import type { SubstringIndex } from './invertedIndex';
 import { MATCH_SCORE } from './scores';
 import { UNIT_SYMBOLS } from './vocabulary';
-import { getWordRole, matchWord } from './wordMatches';
+import { matchWord } from './wordMatches';
+import { getWordRole, isDistinguishingWord } from './wordRoles';
 
-/** A longer word is language, such as `cable`; a shorter one is a code, such as `MLFC`. */
-const MAX_CODE_LENGTH = 4;
+/** The length of an option code that follows a part number, as in `LSS9-4-48 LN`. */
+const MAX_OPTION_CODE_LENGTH = 2;
 const MAX_JOINED_WORD_COUNT = 3;
 
 /** Returns the concatenations of consecutive Latin words around `index`: `vvf` for `VV-F`. */
@@ -20,14 +21,17 @@ function listJoinedWords({ tokens, index }: TokenContext): string[] {
   return joinedWords;
 }
 
-function getRole(word: string, { tokens, index, isRemark }: TokenContext): ClauseRole {
+function getRole(
+  word: string,
+  { tokens, index, isUnfinished, isRemark }: TokenContext,
+): ClauseRole {
   const precedesNumber = tokens[index + 1]?.kind === 'number';
   const followsNumber = tokens[index - 1]?.kind === 'number';
   const isDetachedUnit = UNIT_SYMBOLS.includes(word) && followsNumber && !precedesNumber;
-  const wordRole = getWordRole(word);
-  if (isDetachedUnit || wordRole === 'optional') return 'optional';
-  const isCode = precedesNumber || word.length <= MAX_CODE_LENGTH;
-  return isCode && !isRemark ? 'essential' : wordRole;
+  if (isDetachedUnit) return 'optional';
+  const isOptionCode =
+    isRemark && word.length <= MAX_OPTION_CODE_LENGTH && !isDistinguishingWord(word);
+  return isOptionCode ? 'descriptive' : getWordRole(word, isUnfinished);
 }
 
 export function buildLatinClause(

@@ -8,6 +8,7 @@ import { SOLID_DIAMETERS, UNIT_SPELLINGS, UNIT_SYMBOLS } from './vocabulary';
 const ALL_UNITS = [...UNIT_SPELLINGS.map(([unit]) => unit), ...UNIT_SYMBOLS];
 const DECIMAL_UNITS = ['a', 'm'];
 const VOLTAGE_UNITS = ['v', 'kv'];
+const HIGH_VOLTAGES = ['3300', '6600'];
 /** Units that estimates add to a size that has none, as in `PF 16mm`. */
 const NOMINAL_SIZE_UNITS = ['mm', 'type'];
 
@@ -47,6 +48,11 @@ function rankTermsWithUnit(token: NumberToken): RankedTerms {
   };
 }
 
+/** CVT has the same sizes at 600 V and 6600 V, so a voltage is never a mere remark. */
+function isVoltage({ value, unit }: NumberToken): boolean {
+  return unit ? VOLTAGE_UNITS.includes(unit) : HIGH_VOLTAGES.includes(value);
+}
+
 /** A number matches whole. An unfinished one also matches the start of a longer number. */
 export function buildNumberClause(
   terms: SubstringIndex,
@@ -64,13 +70,9 @@ export function buildNumberClause(
   if (isUnfinished) {
     const prefix = token.unit ? token.value + token.unit : token.text;
     matches.push({ postingLists: terms.listByPrefix(prefix), score: MATCH_SCORE.prefix });
-    // `16m` may become `16mm` or `16mm2`.
-    const completions = token.unit === 'm' ? [token.text, `${token.value}sq`] : [];
+    // `16m` may become `16mm`, and then `16mm2`.
+    const completions = ['m', 'mm'].includes(token.unit) ? [token.text, `${token.value}sq`] : [];
     matches.push(matchKeys(terms, completions, MATCH_SCORE.prefix));
   }
-  // CVT has the same sizes at 600 V and 6600 V, so a voltage is never a mere remark.
-  return {
-    role: isRemark && !VOLTAGE_UNITS.includes(token.unit) ? 'descriptive' : 'essential',
-    matches,
-  };
+  return { role: isRemark && !isVoltage(token) ? 'descriptive' : 'essential', matches };
 }

@@ -11,19 +11,15 @@ import {
 import { MATCH_SCORE } from './scores';
 import type { SearchIndex } from './searchIndex';
 import { foldText, type Token, tokenizeText } from './tokenizeText';
+import { matchHeadNoun } from './wordMatches';
+import { getWordRole } from './wordRoles';
 
 export interface ParsedQuery {
   /** Empty when the query has no letter or digit. */
   clauses: Clause[];
-  /** True when the query has a part number, or a number and a code or accessory word. */
+  /** True when the query has a part number, or a number and a Latin word such as `VVF`. */
   hasDesignation: boolean;
 }
-
-/** Longer than an item's name, part number and specification together. */
-const MAX_QUERY_LENGTH = 300;
-
-/** The first character of `sq`, `スケ` or `ミリ`, while the user is still typing the unit. */
-const UNFINISHED_UNIT_PATTERN = /(?<=\d)[sスミ]$/;
 
 function buildTokenClauses({ terms }: SearchIndex, token: Token, context: TokenContext): Clause[] {
   switch (token.kind) {
@@ -36,12 +32,23 @@ function buildTokenClauses({ terms }: SearchIndex, token: Token, context: TokenC
   }
 }
 
+function buildHeadNounClauses({ headNouns }: SearchIndex, tokens: readonly Token[]): Clause[] {
+  const [token] = tokens;
+  if (tokens.length > 1 || !token || token.kind === 'number') return [];
+  return [{ role: 'optional', matches: [matchHeadNoun(headNouns, token)] }];
+}
+
+function isNumber({ kind }: Token): boolean {
+  return kind === 'number';
+}
+
+function isCode({ kind, text }: Token): boolean {
+  return kind === 'latin' && getWordRole(text, false) === 'essential';
+}
+
 export function parseQuery(searchIndex: SearchIndex, query: string): ParsedQuery {
-  const foldedQuery = foldText(query.trim().slice(0, MAX_QUERY_LENGTH));
-  const chunks = foldedQuery
-    .replace(UNFINISHED_UNIT_PATTERN, '')
-    .split(/\s+/)
-    .map((text) => ({ text, tokens: tokenizeText(text) }));
+  const foldedQuery = foldText(query);
+  const chunks = foldedQuery.split(/\s+/).map((text) => ({ text, tokens: tokenizeText(text) }));
   const tokens = chunks.flatMap((chunk) => chunk.tokens);
   if (tokens.length === 0) return { clauses: [], hasDesignation: false };
 
@@ -69,16 +76,14 @@ export function parseQuery(searchIndex: SearchIndex, query: string): ParsedQuery
       .map(({ role, matches }) => ({ role, matches: [...matches, ...partNumberMatches] }));
   });
 
-  const numberCount = tokens.filter(({ kind }) => kind === 'number').length;
-  const essentialCount = tokenClauses.filter(({ role }) => role === 'essential').length;
   return {
     clauses: [
       ...tokenClauses,
       ...buildDimensionClauses(searchIndex.dimensions, foldedQuery, tokens),
+      ...buildHeadNounClauses(searchIndex, tokens),
       { role: 'optional', matches: [exactMatch] },
       { role: 'optional', matches: containedMatches },
     ],
-    hasDesignation:
-      containedMatches.length > 0 || (numberCount > 0 && essentialCount > numberCount),
+    hasDesignation: containedMatches.length > 0 || (tokens.some(isNumber) && tokens.some(isCode)),
   };
 }

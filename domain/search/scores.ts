@@ -15,10 +15,12 @@ export const MATCH_SCORE = {
   fragment: 1,
 } as const;
 
-/** Scores for query tokens that occur together in an item. */
+/** Scores for the query as a whole, or for several of its tokens. */
 export const BONUS_SCORE = {
   exactPartNumber: 2_000,
   /** For each token of a part number that the query contains whole. */
   partNumberToken: 16,
   phrase: 8,
+  /** For a one-word query that is the head noun of an item's name. */
+  headNoun: 8,
 } as const;

@@ -9,6 +9,7 @@ export interface SearchIndex {
   /** The length of the prefix of `items` that is indexed. */
   indexedCount: number;
   readonly terms: SubstringIndex;
+  readonly headNouns: SubstringIndex;
   readonly dimensions: InvertedIndex;
   readonly partNumberSequences: InvertedIndex;
   readonly compactPartNumbers: InvertedIndex;
@@ -21,6 +22,7 @@ export function createSearchIndex(items: readonly CatalogItem[]): SearchIndex {
     items,
     indexedCount: 0,
     terms: new SubstringIndex(),
+    headNouns: new SubstringIndex(),
     dimensions: new InvertedIndex(),
     partNumberSequences: new InvertedIndex(),
     compactPartNumbers: new InvertedIndex(),
@@ -30,10 +32,11 @@ export function createSearchIndex(items: readonly CatalogItem[]): SearchIndex {
 
 function addItem(searchIndex: SearchIndex, item: CatalogItem, itemIndex: number): void {
   const itemTerms = getItemTerms(item);
-  const { terms, dimensions } = searchIndex;
+  const { terms, headNouns, dimensions } = searchIndex;
   for (const term of itemTerms.nameTerms) terms.addPosting(term, itemIndex, FIELD_SCORE.name);
   for (const term of itemTerms.aliasTerms) terms.addPosting(term, itemIndex, FIELD_SCORE.alias);
   for (const term of itemTerms.specTerms) terms.addPosting(term, itemIndex, FIELD_SCORE.spec);
+  for (const noun of itemTerms.headNouns) headNouns.addPosting(noun, itemIndex);
   for (const key of itemTerms.dimensionKeys) dimensions.addPosting(key, itemIndex);
   searchIndex.partNumberSequences.addPosting(itemTerms.partNumberSequenceKey, itemIndex);
   searchIndex.compactPartNumbers.addPosting(itemTerms.compactPartNumber, itemIndex);

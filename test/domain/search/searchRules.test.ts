@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { LANGUAGES } from '@/constants/languages';
 import { listPresetItems } from '@/domain/catalog/presets';
+import { WORDS_BY_READING } from '@/domain/search/readings';
 import { buildSearchIndex, searchItems } from '@/domain/search/searchItems';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 200 };
@@ -61,11 +62,41 @@ describe('prefixes', () => {
     ['pf16 coupling', 'PF16'],
     ['ねじなしかっぷりんぐ 25', 'E25'],
     ['パナソニック wtf1502wk', 'WTF1502WK'],
+    ['vvf 2.6mm 2 core', 'VVF2.6-2C'],
+    ['CVV 2mm2-10C', 'CVV2SQ-10C'],
+    ['PF管 呼び径28', 'PF28'],
+    ['PB 150x150x100', '150×150×100'],
+    ['ろうでんぶれーか', 'BJS2032N'],
   ])('every keystroke of %s keeps %s in the results', (query, partNumber) => {
     const prefixes = [...query].map((_, index) => query.slice(0, index + 1));
     expect(prefixes.filter((prefix) => !searchPartNumbers(prefix).includes(partNumber))).toEqual(
       [],
     );
+  });
+});
+
+describe('kana composition', () => {
+  test.each([
+    ['すいっch', 'すいっ'],
+    ['ぷるぼｋ', 'ぷるぼ'],
+  ])('the pending romaji of %s is ignored', (query, kana) => {
+    expect(searchPartNumbers(query)).toEqual(searchPartNumbers(kana));
+  });
+
+  test.each([
+    ['けーふ', 'VVF1.6-2C'],
+    ['iv 5.5 みと', 'IV5.5SQ'],
+  ])('the last kana of %s may still become voiced', (query, partNumber) => {
+    expect(searchPartNumbers(query)[0]).toBe(partNumber);
+  });
+
+  test('a reading finds the same items as its kanji', () => {
+    expect(searchPartNumbers('ぶんでんばん')).toEqual(searchPartNumbers('分電盤'));
+  });
+
+  test('every reading finds a preset', () => {
+    const readings = Object.keys(WORDS_BY_READING);
+    expect(readings.filter((reading) => searchPartNumbers(reading).length === 0)).toEqual([]);
   });
 });
 
@@ -89,7 +120,21 @@ describe('words', () => {
     expect(names.slice(0, 2)).toEqual(['Rigid PVC conduit', 'Coupling']);
   });
 
-  test('an unknown word beside a designation is ignored', () => {
+  test.each([
+    ['box', 'Joint box', 'Box connector'],
+    ['boxes', 'Joint box', 'Box cover'],
+    ['ボックス', 'Joint box', 'Box connector'],
+    ['switch', 'Occupancy switch', 'Switch plate'],
+    ['スイッチ', 'Occupancy switch', 'Switch plate'],
+    ['コンセント', 'EV charging outlet', 'Outlet plate'],
+    ['電線管', 'PF conduit', 'Coupling'],
+  ])('%s ranks every %s above the first %s', (query, productName, accessoryName) => {
+    const names = searchItems(searchIndex, query).map(({ name }) => name);
+    expect(names).toContain(productName);
+    expect(names.lastIndexOf(productName)).toBeLessThan(names.indexOf(accessoryName));
+  });
+
+  test('an unknown kanji word beside a designation is ignored', () => {
     expect(searchPartNumbers('屋上 CVT 38')[0]).toBe('CVT38SQ');
   });
 

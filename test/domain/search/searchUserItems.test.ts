@@ -44,6 +44,9 @@ describe('own items', () => {
     [{ partNumber: 'ABC-123-456' }, 'C1234'],
     [{ partNumber: 'MLFC38' }, 'MLFC 38sq'],
     [{ partNumber: 'EM EEF 2.0' }, 'EM-EEF 2.0mm'],
+    [{ partNumber: 'OW2.0-3C' }, '2.0x3'],
+    [{ spec: '2.0mm 3芯' }, '2.0x3'],
+    [{ spec: '2.0×3' }, '2.0-3C'],
     [{ spec: '5.5㎟ 緑' }, '5.5sq green'],
     [{ name: 'Câble gainé' }, 'câble'],
   ])('%j is found by %s', (fields, query) => {
