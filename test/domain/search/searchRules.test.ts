@@ -159,12 +159,12 @@ describe('arbitrary input', () => {
     expect(searchItems(searchIndex, text.repeat(10_000))).toEqual([]);
   });
 
-  test('any text returns distinct items', () => {
+  test('any text returns distinct items', async () => {
     const queryArbitrary = fc.oneof(
       fc.string({ unit: 'binary' }),
       fc.string({ unit: fc.constantFrom(...'vfcxsqm0123.-× ースケ心線') }),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(queryArbitrary, (query) => {
         const results = searchItems(searchIndex, query);
         expect(new Set(results).size).toBe(results.length);
@@ -191,14 +191,14 @@ describe.each(LANGUAGES)('every preset, by its %s text', (language) => {
     expect(outrankedItems).toEqual([]);
   });
 
-  test('is found by its fields in any order', () => {
+  test('is found by its fields in any order', async () => {
     const caseArbitrary = fc
       .constantFrom(...items)
       .chain(({ id, name, partNumber, spec, maker }) => {
         const fields = fc.shuffledSubarray([name, partNumber, spec, maker], { minLength: 2 });
         return fc.record({ id: fc.constant(id), fields });
       });
-    fc.assert(
+    await fc.assert(
       fc.property(caseArbitrary, ({ id, fields }) => {
         expect(searchItems(searchIndex, fields.join(' ')).map((item) => item.id)).toContain(id);
       }),

@@ -67,12 +67,12 @@ describe('own items', () => {
     expect(searchItems(buildSearchIndex([...listPresetItems('en'), item]), 'vvf')[0]).toBe(item);
   });
 
-  test('any own item is found by its part number and by its name', () => {
+  test('any own item is found by its part number and by its name', async () => {
     const textArbitrary = fc.oneof(
       fc.string({ unit: 'grapheme', minLength: 1 }),
       fc.string({ unit: fc.constantFrom(...'AcxSqm0125.-/× ーあスケ心線用'), minLength: 1 }),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(textArbitrary, textArbitrary, (name, partNumber) => {
         const item = createItem({ name, partNumber });
         expect([isFound(item, partNumber), isFound(item, name)]).toEqual([true, true]);
