@@ -1,0 +1,21 @@
+import { themeColors } from '@/constants/theme';
+
+import { collectViolations, configurePhone } from './harness';
+import { checkContrast, checkTargetSize, checkTranslation } from './rules';
+import { SCREEN_TOURS } from './screenTours';
+
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+
+it.each(Object.entries(SCREEN_TOURS))(
+  'finds no English, 48 × 48 targets and 4.5:1 contrast at 200%% text on %s',
+  async (_, runTour) => {
+    await configurePhone({ language: 'ja', scheme: 'dark', fontScale: 2 });
+    const violations = await collectViolations(runTour, 'ja', (element) => [
+      ...checkTranslation(element),
+      ...checkTargetSize(element),
+      ...checkContrast(element, themeColors.dark),
+    ]);
+
+    expect(violations).toEqual([]);
+  },
+);
