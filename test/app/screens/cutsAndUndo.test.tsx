@@ -175,6 +175,15 @@ describe('Undo', () => {
     expectOriginalCart();
   });
 
+  it('restores both lines after a double tap removed the next one too', async () => {
+    await launchWithSuppliers('Cart', { cart });
+    await pressButton(`Remove ${CVT60}`);
+    await pressButton(`Remove ${OUTLET}`);
+    await pressButton('Undo');
+
+    expectOriginalCart();
+  });
+
   it('restores a cleared cart', async () => {
     await launchWithSuppliers('Cart', { cart });
     await pressButton('Clear the cart');

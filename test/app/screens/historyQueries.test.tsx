@@ -89,12 +89,23 @@ describe('site totals', () => {
     await selectSegment('Last month');
     await pressButton('Share as CSV');
 
-    const { name, text } = getSharedFile(services);
-    expect(name).toMatch(/\.csv$/);
-    expect(text.trimEnd().split('\r\n')).toEqual([
+    expect(getSharedFile(services).text.trimEnd().split('\r\n')).toEqual([
       '\uFEFFSite,Name,Part number,Maker,Specification,Total quantity,Unit,Orders',
       'Block A,VVF cable 3C,VVF2.0-3C,,2.0mm 3-core,200,m,1',
     ]);
+  });
+
+  it('are shared under a valid file name that holds the site and the month', async () => {
+    const order = buildOrderAt('2026-12-21T10:00', [buildOrderLine(VVF, 10)], {
+      siteName: 'Ota 1/2',
+    });
+    const services = await launchWithSuppliers('History', { orders: [order] });
+    await pressButton(/^Ota/);
+    await pressButton('Site totals');
+    await selectSegment('Last month');
+    await pressButton('Share as CSV');
+
+    expect(getSharedFile(services).name).toMatch(/2026-12-Ota-1-2.*\.csv$/);
   });
 
   it('offer all time when the period is empty', async () => {
