@@ -52,6 +52,9 @@ export function Chip({
           variant="label"
           color={isSelected ? selectedColor : 'textPrimary'}
           maxFontSizeMultiplier={2}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="max-w-60"
         >
           {label}
         </AppText>

@@ -17,23 +17,23 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow justify-center px-6 pb-10 pt-14"
+      contentContainerClassName="grow justify-center px-5 pb-6 pt-14"
     >
-      <View style={shadows.floating} className="rounded-sheet bg-surface px-6 pb-6">
+      <View style={shadows.floating} className="rounded-sheet bg-surface px-5 pb-5">
         <View
           style={shadows.floating}
           className="-mt-11 h-[88px] w-[88px] items-center justify-center self-center rounded-full border-4 border-surface bg-backdrop"
         >
           <Icon name={icon} color="textPrimary" size={40} />
         </View>
-        <AppText role="heading" variant="heading" className="mt-4 text-center">
+        <AppText role="heading" variant="heading" className="mt-3 text-center">
           {title}
         </AppText>
         <AppText color="textSecondary" className="mt-1 text-center">
           {message}
         </AppText>
         {children ? (
-          <View className="mt-5 gap-2 border-t border-divider pt-5">{children}</View>
+          <View className="mt-4 gap-2 border-t border-divider pt-4">{children}</View>
         ) : null}
       </View>
     </ScrollView>

@@ -19,10 +19,13 @@ export function HeaderCard({ title, onBack, accessory, children }: HeaderCardPro
   const colors = useThemeColors();
   const text = useText();
   return (
-    <View className="mx-3 mb-1.5 mt-1.5 rounded-header bg-surface" style={shadows.floating}>
+    <View
+      className="z-10 mx-3 mb-1.5 mt-1.5 rounded-header border border-divider bg-surface"
+      style={shadows.floating}
+    >
       <LinearGradient
         colors={[colors.surface, colors.selectedSurface]}
-        style={{ borderRadius: radii.header, padding: 8, gap: 6 }}
+        style={{ borderRadius: radii.header - 1, padding: 7, gap: 6 }}
       >
         <View className="min-h-12 flex-row items-center gap-1">
           {onBack && <IconButton icon="arrow-back" label={text.common.back} onPress={onBack} />}

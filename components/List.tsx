@@ -3,21 +3,27 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listContentStyle } from '@/constants/theme';
+import { listStyles } from '@/constants/theme';
 
 interface ListProps<Row> extends FlashListProps<Row> {
   /** The list returns to its top whenever this value changes. */
   scrollResetKey?: string;
+  /** False when other controls stand between the header and the list. */
+  isUnderHeader?: boolean;
 }
 
 const KEEP_POSITION_OFF = { disabled: true };
 
-export function RowGap(): ReactElement {
+function RowGap(): ReactElement {
   return <View className="h-2" />;
 }
 
 /** A recycling list of cards. */
-export function List<Row>({ scrollResetKey, ...listProps }: ListProps<Row>): ReactElement {
+export function List<Row>({
+  scrollResetKey,
+  isUnderHeader = true,
+  ...listProps
+}: ListProps<Row>): ReactElement {
   const listRef = useRef<FlashListRef<Row>>(null);
 
   useScrollToTop(listRef);
@@ -28,7 +34,8 @@ export function List<Row>({ scrollResetKey, ...listProps }: ListProps<Row>): Rea
   return (
     <FlashList
       ref={listRef}
-      contentContainerStyle={listContentStyle}
+      style={isUnderHeader ? listStyles.underHeader : undefined}
+      contentContainerStyle={isUnderHeader ? listStyles.underHeaderContent : listStyles.content}
       ItemSeparatorComponent={RowGap}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -5,13 +5,14 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { TINT_CLASSES, type Tone } from '@/components/Pill';
 import { joinText } from '@/domain/text/joinText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 interface ListRowProps {
   icon: IconName;
   title: string;
   detail?: string;
-  /** Shown at the end of the row. */
+  /** Shown at the end of the row, or below the title in the narrow layout. */
   value?: string;
   tone?: Tone;
   /** Replaces the chevron. */
@@ -33,6 +34,12 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const colors = useThemeColors();
+  const isNarrow = useIsNarrowLayout();
+  const valueText = value !== undefined && (
+    <AppText variant="label" color="secondary" maxFontSizeMultiplier={1.5}>
+      {value}
+    </AppText>
+  );
   return (
     <Pressable
       role="button"
@@ -58,12 +65,9 @@ export function ListRow({
             {detail}
           </AppText>
         )}
+        {isNarrow && valueText}
       </View>
-      {value !== undefined && (
-        <AppText variant="label" color="secondary" maxFontSizeMultiplier={1.5}>
-          {value}
-        </AppText>
-      )}
+      {!isNarrow && valueText}
       {accessory === undefined ? (
         <Icon name="chevron-forward" color="textSecondary" size={18} />
       ) : (

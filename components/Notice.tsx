@@ -13,6 +13,12 @@ const ICONS = {
   error: 'alert-circle',
 } satisfies Record<string, IconName>;
 
+const BORDER_CLASSES = {
+  secondary: 'border-secondary',
+  warning: 'border-warning',
+  error: 'border-error',
+};
+
 interface NoticeProps {
   message: string;
   title?: string;
@@ -25,7 +31,7 @@ export function Notice({ message, title, tone = 'warning', action }: NoticeProps
   return (
     <View
       aria-live="polite"
-      className={`rounded-control ${TINT_CLASSES[tone]} ${isNarrow ? 'items-end' : 'flex-row items-center'}`}
+      className={`rounded-control border ${BORDER_CLASSES[tone]} ${TINT_CLASSES[tone]} ${isNarrow ? 'items-end' : 'flex-row items-center'}`}
     >
       <View
         className={`flex-row gap-2 px-3 pt-3 ${isNarrow ? 'self-stretch' : 'flex-1'} ${isNarrow && action ? 'pb-0' : 'pb-3'}`}

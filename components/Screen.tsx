@@ -8,6 +8,7 @@ import { Backdrop } from '@/components/Backdrop';
 import { HeaderCard } from '@/components/HeaderCard';
 import { StorageBanners } from '@/components/StorageBanners';
 import { ToastView } from '@/components/ToastView';
+import { listStyles } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 interface ScreenProps {
@@ -76,7 +77,8 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-2 px-3 pb-16 pt-1.5"
+      style={listStyles.underHeader}
+      contentContainerStyle={[listStyles.underHeaderContent, { gap: 8 }]}
     >
       {children}
     </ScrollView>

@@ -15,7 +15,7 @@ export function StorageBanners(): ReactElement | null {
   if (!hasWriteFailure && damagedKeys.length === 0) return null;
 
   return (
-    <View className="gap-2 px-3 py-1">
+    <View className="z-10 gap-2 px-3 py-1">
       {hasWriteFailure && (
         <Notice
           tone="error"

@@ -69,5 +69,11 @@ export const shadows = {
   floating: { boxShadow: '0 4px 14px rgba(60, 40, 10, 0.14)' },
 };
 
-/** Content padding of a list whose rows carry their own bottom gap. */
-export const listContentStyle = { paddingHorizontal: 12, paddingTop: 6, paddingBottom: 64 };
+const HEADER_OVERLAP = 26;
+
+export const listStyles = {
+  /** Lets a list slide under the header card's rounded corners instead of ending in a hard edge. */
+  underHeader: { marginTop: -HEADER_OVERLAP },
+  underHeaderContent: { paddingHorizontal: 12, paddingTop: HEADER_OVERLAP + 6, paddingBottom: 64 },
+  content: { paddingHorizontal: 12, paddingTop: 6, paddingBottom: 64 },
+};

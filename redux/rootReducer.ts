@@ -1,6 +1,8 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { LineNotice } from '@/domain/cart/lineNotice';
+import { resolveSupplier } from '@/domain/cart/resolveDelivery';
+import type { Supplier } from '@/domain/suppliers/supplier';
 import { checkCartLines } from '@/redux/actions';
 import { selectItemFinder } from '@/redux/selectors/catalogSelectors';
 import { cartSlice } from '@/redux/slices/cartSlice';
@@ -11,7 +13,7 @@ import { pendingOrderSlice } from '@/redux/slices/pendingOrderSlice';
 import { sentPromptSlice } from '@/redux/slices/sentPromptSlice';
 import { settingsSlice } from '@/redux/slices/settingsSlice';
 import { storageStatusSlice } from '@/redux/slices/storageStatusSlice';
-import { suppliersSlice } from '@/redux/slices/suppliersSlice';
+import { saveSupplier, suppliersSlice } from '@/redux/slices/suppliersSlice';
 import { toastSlice } from '@/redux/slices/toastSlice';
 import { usageSlice } from '@/redux/slices/usageSlice';
 
@@ -50,12 +52,25 @@ function removeStaleCartLines(state: RootState): RootState {
   };
 }
 
-/** Keeps the cart consistent with the catalogue within the action that changes either. */
+/** Keeps the recipient of an order in progress when another supplier becomes the default. */
+function keepCartSupplier(state: RootState, previousSuppliers: Supplier[]): RootState {
+  const { lines, header } = state.cart;
+  const supplierId = resolveSupplier(header, previousSuppliers)?.id;
+  const hasChanged = supplierId !== resolveSupplier(header, state.suppliers)?.id;
+  if (lines.length === 0 || supplierId === undefined || !hasChanged) return state;
+  return {
+    ...state,
+    cart: { lines, header: { ...header, prefill: { supplierId, destination: '' } } },
+  };
+}
+
+/** Keeps the cart consistent with the catalogue and the suppliers, within the action that changes them. */
 export function rootReducer(
   previousState: Partial<RootState> | undefined,
   action: UnknownAction,
 ): RootState {
   const state = reduceSlices(previousState, action);
+  if (saveSupplier.match(action)) return keepCartSupplier(state, previousState?.suppliers ?? []);
   const needsCheck =
     checkCartLines.match(action) ||
     state.items !== previousState?.items ||

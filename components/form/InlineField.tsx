@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/form/ErrorText';
-import { Input, WRAPPING_INPUT_PROPS } from '@/components/form/Input';
+import { Input, WRAPPING_INPUT_PROPS, type InputProps } from '@/components/form/Input';
 import type { TextFieldProps } from '@/components/form/TextField';
 import { Icon, type IconName } from '@/components/Icon';
 
-type InlineFieldProps = Omit<TextFieldProps, 'hint' | 'isRequired'> & { icon?: IconName };
+type InlineFieldProps = InputProps & Pick<TextFieldProps, 'label' | 'error'> & { icon?: IconName };
 
 /** An unframed row of a card: a small label above a bold, editable value. */
 export function InlineField({ icon, label, error, ...inputProps }: InlineFieldProps): ReactElement {

@@ -30,7 +30,10 @@ export function SwitchField({ label, hint, value, onValueChange }: SwitchFieldPr
         </AppText>
       </View>
       <View aria-hidden className="pointer-events-none">
-        <Switch value={value} trackColor={{ true: colors.secondary }} />
+        <Switch
+          value={value}
+          trackColor={{ true: colors.secondary, false: colors.textSecondary }}
+        />
       </View>
     </Pressable>
   );

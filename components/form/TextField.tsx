@@ -12,6 +12,8 @@ export interface TextFieldProps extends InputProps {
   error?: FieldError;
   hint?: string;
   isRequired?: boolean;
+  /** False when the parent shows the message, because this field is too narrow for it. */
+  showsErrorText?: boolean;
 }
 
 export function FieldLabel({
@@ -37,6 +39,7 @@ export function TextField({
   error,
   hint,
   isRequired,
+  showsErrorText = true,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
@@ -53,7 +56,7 @@ export function TextField({
         className={`rounded-control border-2 bg-inputBackground px-3 py-3 text-[16px] ${error ? 'border-error' : validBorderClass}`}
         {...inputProps}
       />
-      <ErrorText error={error} />
+      {showsErrorText && <ErrorText error={error} />}
       {hint !== undefined && !error && (
         <AppText variant="detail" color="textSecondary" className="px-1">
           {hint}

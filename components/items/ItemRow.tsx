@@ -12,16 +12,18 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { selectCartLine } from '@/redux/selectors/cartSelectors';
 
-interface ItemRowProps {
+interface ItemRowContentProps {
   item: CatalogItem;
   caption?: string;
   /** The screen reader's equivalent of a swipe on the row. */
   swipeAction?: { label: string; onAction(): void };
-}
-
-interface ItemRowContentProps extends ItemRowProps {
   line: CartLine | undefined;
   isInCartList?: boolean;
+}
+
+interface ItemRowProps extends Pick<ItemRowContentProps, 'item' | 'caption' | 'swipeAction'> {
+  /** Set during a swipe, whose end must not count as a tap on the row or its stepper. */
+  ignoresTouches?: boolean;
 }
 
 /** The item, which opens its detail, beside or above its stepper. */
@@ -36,7 +38,7 @@ export function ItemRowContent({
   const isNarrow = useIsNarrowLayout();
   return (
     <View
-      className={`py-2 pl-2.5 pr-2 ${isNarrow ? 'flex-col items-end' : 'flex-row items-center gap-1'}`}
+      className={`py-2 pl-2.5 pr-2 ${isNarrow ? 'flex-col items-end gap-1' : 'flex-row items-center gap-1'}`}
     >
       <Pressable
         role="button"
@@ -54,10 +56,13 @@ export function ItemRowContent({
 }
 
 /** Subscribes to its own cart line, so that a stepper tap renders no other row. */
-export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement {
+export const ItemRow = memo(function ItemRow({
+  ignoresTouches = false,
+  ...props
+}: ItemRowProps): ReactElement {
   const line = useAppSelector((state) => selectCartLine(state, props.item.id));
   return (
-    <Card isSelected={line !== undefined}>
+    <Card isSelected={line !== undefined} className={ignoresTouches ? 'pointer-events-none' : ''}>
       <ItemRowContent {...props} line={line} />
     </Card>
   );

@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { PictogramTile } from '@/components/pictograms/PictogramTile';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
 import { getPictogram } from '@/domain/catalog/families';
-import { joinText } from '@/domain/text/joinText';
 
 interface ItemTextProps {
   item: Pick<CatalogItem, 'partNumber' | 'name' | 'spec' | 'maker'>;
@@ -14,14 +13,18 @@ interface ItemTextProps {
 
 /** Wraps instead of truncating: a part number is always shown whole. */
 export function ItemText({ item, caption }: ItemTextProps): ReactElement {
-  const detail = joinText([item.spec, item.maker], ' · ');
   return (
     <View className="flex-1">
       <AppText variant="partNumber">{item.partNumber}</AppText>
       {item.name !== item.partNumber && <AppText variant="detail">{item.name}</AppText>}
-      {detail !== '' && (
+      {item.spec !== '' && (
         <AppText variant="detail" color="textSecondary">
-          {detail}
+          {item.spec}
+        </AppText>
+      )}
+      {item.maker !== '' && (
+        <AppText variant="caption" color="textSecondary">
+          {item.maker}
         </AppText>
       )}
       {caption !== undefined && (

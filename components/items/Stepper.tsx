@@ -116,7 +116,7 @@ export function Stepper({ item, line, isInCartList = false }: StepperProps): Rea
         aria-label={text.stepper.formatEnter(description)}
         importantForAccessibility="no"
         onPress={editQuantity}
-        className="min-h-12 min-w-[54px] items-center justify-center active:opacity-60"
+        className="min-h-12 min-w-[54px] items-center justify-center px-1 active:opacity-60"
       >
         <AppText
           variant="quantity"

@@ -12,6 +12,8 @@ interface SheetHostProps {
 /** Draws one sheet above `children`, and hides them from screen readers meanwhile. */
 export function SheetHost({ requiredSheet, children }: SheetHostProps): ReactElement {
   const [requestedSheet, setRequestedSheet] = useState<ReactElement | null>(null);
+  // The replaced sheet must not return: its actions may be stale after the answer.
+  if (requiredSheet && requestedSheet) setRequestedSheet(null);
   const sheet = requiredSheet ?? requestedSheet;
   const controller = useMemo<SheetController>(
     () => ({

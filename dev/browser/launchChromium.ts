@@ -33,6 +33,7 @@ function findChromiumExecutable(): string {
 }
 
 /** Launches the installed Chromium headless, with its background network traffic disabled. */
-export async function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromiumExecutable(), args: LAUNCH_ARGUMENTS });
+export async function launchChromium(extraArguments: string[] = []): Promise<Browser> {
+  const args = [...LAUNCH_ARGUMENTS, ...extraArguments];
+  return chromium.launch({ executablePath: findChromiumExecutable(), args });
 }

@@ -22,7 +22,7 @@ export const FAULT_STATES: ScreenState[] = [
     name: 'app-not-saved',
     initScript: "Storage.prototype.setItem = () => { throw new Error('Injected write failure') }",
     enter: ({ app, text, getPreset }) =>
-      app.pressButtons(text.stepper.formatIncrease(describeItem(getPreset('VVF1.6-2C')))),
+      app.pressButtons(text.stepper.formatIncrease(describeItem(getPreset('VVF1.6-3C')))),
   },
   {
     name: 'app-render-error',

@@ -54,7 +54,12 @@ export const ORDER_STATES: ScreenState[] = [
   {
     name: 'cart-past-date',
     changeData: changeHeader({ deliveryDate: '2027-01-08' }),
-    enter: showCartEnd,
+    async enter(context) {
+      await openCart(context);
+      await context.app
+        .findButton(context.text.cart.useAnyway)
+        .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+    },
   },
   {
     name: 'cart-pickup',

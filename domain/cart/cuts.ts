@@ -22,11 +22,6 @@ export function listCuts(line: { qty: number; cuts?: Cut[] }): Cut[] {
   return line.cuts ?? [{ length: line.qty, count: 1, tag: '' }];
 }
 
-/** One untagged cut says no more than a quantity does. */
-export function isPlainLength(cuts: readonly Cut[]): boolean {
-  return cuts.length === 1 && cuts.every((cut) => cut.count === 1 && cut.tag === '');
-}
-
 /** Adds up the counts of cuts that have the same length and tag. */
 export function combineCuts(cuts: readonly Cut[]): Cut[] {
   const cutsByKey = new Map<string, Cut>();

@@ -70,8 +70,7 @@ export function checkOrderContent(
 
 export function checkEmailBody(body: string, lines: readonly OrderLine[]): SendCheck[] {
   if (!UNSAFE_CHARACTER.test(body)) return [];
-  const line = lines.find((candidate) =>
-    UNSAFE_CHARACTER.test(formatOrderLine(candidate, 1, 'en')),
-  );
-  return [{ kind: 'unsafeCharacter', line }];
+  const unsafeLines = lines.filter((line) => UNSAFE_CHARACTER.test(formatOrderLine(line, 1, 'en')));
+  if (unsafeLines.length === 0) return [{ kind: 'unsafeCharacter' }];
+  return unsafeLines.map((line) => ({ kind: 'unsafeCharacter', line }));
 }

@@ -58,7 +58,8 @@ export const catalogText = {
     hideShort: 'Hide',
     hide: 'Hide from Frequent',
     show: 'Show in Frequent',
-    formatOrderCount: (count: number): string => `Ordered ${formatCount(count, 'time')}`,
+    formatOrderCount: (count: number): string =>
+      count === 1 ? 'Ordered once' : `Ordered ${formatNumber(count)} times`,
   },
   item: {
     detailTitle: 'Item',
@@ -80,6 +81,11 @@ export const catalogText = {
     ownItem: 'My item',
     inCart: 'In the cart',
     recentOrders: 'Recent orders',
+    placeholders: {
+      name: 'e.g. Hole saw',
+      partNumber: 'As the supplier lists it',
+      spec: 'Size, colour or rating',
+    },
     cutLengthHint: 'Cut to order, in whole metres',
     stepHint: 'What one tap on + adds',
     noteHint: 'For you only. It is not in the email.',

@@ -62,7 +62,7 @@ export const orderingText = {
     tagPlaceholder: 'Optional',
     add: 'Add a cut',
     total: 'Total',
-    hint: 'The email lists every cut. A single cut without a tag is a plain quantity.',
+    hint: 'The email lists every cut. Remove them all to order one plain length.',
     formatLimit: (maxCount: number): string => `A line holds at most ${maxCount} cuts.`,
     formatTotalTooLong: (maximum: number): string =>
       `The total can be at most ${formatNumber(maximum)} m.`,

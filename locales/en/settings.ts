@@ -53,6 +53,7 @@ export const settingsText = {
       cc: 'CC addresses',
       isDefault: 'Default supplier',
     },
+    emailPlaceholder: 'name@example.com',
     contactHint: 'The email is addressed to this person',
     ccHint: 'Separate several with commas or spaces',
     defaultHint: 'Chosen for each new order',

@@ -74,6 +74,11 @@ export const catalogText: typeof englishText = {
     ownItem: 'マイ品目',
     inCart: 'カートの数量',
     recentOrders: '最近の注文',
+    placeholders: {
+      name: '例: ホールソー',
+      partNumber: '仕入先の表記どおりに',
+      spec: 'サイズ・色・定格など',
+    },
     cutLengthHint: '1m単位で切って注文する品目',
     stepHint: '＋を1回押したときに増える量',
     noteHint: '自分用のメモです。メールには入りません。',

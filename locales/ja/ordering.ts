@@ -58,7 +58,7 @@ export const orderingText: typeof englishText = {
     tagPlaceholder: '任意',
     add: '切断を追加',
     total: '合計',
-    hint: 'メールにはすべての切断が入ります。回路名のない1本だけなら、通常の数量になります。',
+    hint: 'メールにはすべての切断が入ります。すべて削除すると通常の数量に戻ります。',
     formatLimit: (maxCount) => `切断は1品目につき${maxCount}種類までです。`,
     formatTotalTooLong: (maximum) => `合計は${formatNumber(maximum)}mまでです。`,
   },

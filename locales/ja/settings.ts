@@ -51,6 +51,7 @@ export const settingsText: typeof englishText = {
       cc: 'CC',
       isDefault: 'いつもの仕入先',
     },
+    emailPlaceholder: 'name@example.com',
     contactHint: 'メールの宛名になります',
     ccHint: '複数のときは読点やスペースで区切ります',
     defaultHint: '新しい注文で自動的に選ばれます',

@@ -4,7 +4,7 @@ import type { Fulfillment, TimeOfDay } from '@/constants/delivery';
 import { MAX_COUNT } from '@/constants/limits';
 import type { Unit } from '@/constants/units';
 import { EMPTY_CART, type Cart, type CartLine, type Cut } from '@/domain/cart/cart';
-import { isPlainLength, sumCutLengths } from '@/domain/cart/cuts';
+import { sumCutLengths } from '@/domain/cart/cuts';
 import type { RecentSite } from '@/domain/orders/recentSites';
 import { truncateDraft } from '@/domain/text/truncateDraft';
 import { confirmOrder, deleteItem, loadOrderIntoCart, replaceUserData } from '@/redux/actions';
@@ -42,12 +42,16 @@ export const cartSlice = createSlice({
       line.qty = action.payload.qty;
       delete line.cuts;
     },
+    /** An empty list turns the line back into a plain quantity of the same total. */
     setLineCuts(cart, { payload }: PayloadAction<{ itemId: string; cuts: Cut[] }>) {
       const line = findLine(cart, payload.itemId);
       if (!line) return;
+      if (payload.cuts.length === 0) {
+        delete line.cuts;
+        return;
+      }
+      line.cuts = payload.cuts;
       line.qty = sumCutLengths(payload.cuts);
-      if (isPlainLength(payload.cuts)) delete line.cuts;
-      else line.cuts = payload.cuts;
     },
     setLineNote(cart, { payload }: PayloadAction<{ itemId: string; lineNote: string }>) {
       const line = findLine(cart, payload.itemId);

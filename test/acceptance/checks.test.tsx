@@ -99,8 +99,8 @@ test('check 7: "Yes" saves the order, empties the cart and counts both items', a
   await openTab('Cart');
   expect(screen.getByText('Cart is empty')).toBeOnTheScreen();
   await openTab('Frequent');
-  expect(within(queryItemRow(CABLE)).getByText('Ordered 1 time')).toBeOnTheScreen();
-  expect(within(queryItemRow(OUTLET)).getByText('Ordered 1 time')).toBeOnTheScreen();
+  expect(within(queryItemRow(CABLE)).getByText('Ordered once')).toBeOnTheScreen();
+  expect(within(queryItemRow(OUTLET)).getByText('Ordered once')).toBeOnTheScreen();
 });
 
 test('check 8: "No" keeps the cart and saves nothing', async () => {

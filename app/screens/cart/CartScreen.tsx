@@ -13,7 +13,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
-import { ANIMATION_DURATION_MS, listContentStyle } from '@/constants/theme';
+import { ANIMATION_DURATION_MS, listStyles } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
 import { discardCart } from '@/redux/thunks/cartThunks';
@@ -81,7 +81,8 @@ export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): React
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current?.scrollToOffset({ offset: index * averageItemLength })
         }
-        contentContainerStyle={listContentStyle}
+        style={listStyles.underHeader}
+        contentContainerStyle={listStyles.underHeaderContent}
         keyboardShouldPersistTaps="handled"
       />
     </Screen>

@@ -38,7 +38,7 @@ export function CutEditorScreen({ route }: StackScreenProps<'CutEditor'>): React
 
   const results = forms.map(validateCutForm);
   const cuts = results.flatMap((result) => (result.isValid ? [result.value] : []));
-  const totalLength = sumCutLengths(cuts);
+  const totalLength = forms.length === 0 ? (line?.qty ?? 0) : sumCutLengths(cuts);
 
   function submitCuts(): Cut[] | null {
     setShowsErrors(true);
@@ -86,11 +86,7 @@ export function CutEditorScreen({ route }: StackScreenProps<'CutEditor'>): React
                 forms.map((other, otherIndex) => (otherIndex === index ? changedForm : other)),
               )
             }
-            onRemove={
-              forms.length > 1
-                ? () => setForms(forms.filter((_, otherIndex) => otherIndex !== index))
-                : undefined
-            }
+            onRemove={() => setForms(forms.filter((_, otherIndex) => otherIndex !== index))}
           />
         );
       })}

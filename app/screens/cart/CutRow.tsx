@@ -3,6 +3,7 @@ import { View, type TextInputInstance } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { ErrorText } from '@/components/form/ErrorText';
 import { LITERAL_INPUT_PROPS, NUMBER_INPUT_PROPS } from '@/components/form/Input';
 import { TextField, type TextFieldProps } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
@@ -10,13 +11,14 @@ import type { CutForm } from '@/domain/cart/cuts';
 import type { FieldErrors } from '@/domain/text/fieldError';
 import { useText } from '@/hooks/useLanguage';
 
+const FIELD_NAMES = ['length', 'count', 'tag'] as const;
+
 interface CutRowProps {
   rowNumber: number;
   form: CutForm;
   errors: FieldErrors<keyof CutForm>;
   onChange(form: CutForm): void;
-  /** Omitted for the only cut. */
-  onRemove?(): void;
+  onRemove(): void;
 }
 
 export function CutRow({ rowNumber, form, errors, onChange, onRemove }: CutRowProps): ReactElement {
@@ -31,6 +33,7 @@ export function CutRow({ rowNumber, form, errors, onChange, onRemove }: CutRowPr
       'aria-label': `${rowTitle}, ${text.fields[name]}`,
       value: form[name],
       error: errors[name],
+      showsErrorText: false,
       onChangeText: (value) => onChange({ ...form, [name]: value }),
     };
   }
@@ -41,17 +44,15 @@ export function CutRow({ rowNumber, form, errors, onChange, onRemove }: CutRowPr
         <AppText variant="section" color="secondary" className="px-1">
           {rowTitle}
         </AppText>
-        {onRemove && (
-          <IconButton
-            icon="trash-outline"
-            color="textSecondary"
-            label={text.formatRemoveLabel(rowNumber)}
-            onPress={onRemove}
-          />
-        )}
+        <IconButton
+          icon="trash-outline"
+          color="textSecondary"
+          label={text.formatRemoveLabel(rowNumber)}
+          onPress={onRemove}
+        />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-24">
+        <View className="grow basis-[88px]">
           <TextField
             {...getFieldProps('length')}
             {...NUMBER_INPUT_PROPS}
@@ -59,7 +60,7 @@ export function CutRow({ rowNumber, form, errors, onChange, onRemove }: CutRowPr
             onSubmitEditing={() => countRef.current?.focus()}
           />
         </View>
-        <View className="grow basis-20">
+        <View className="grow basis-16">
           <TextField
             {...getFieldProps('count')}
             {...NUMBER_INPUT_PROPS}
@@ -67,7 +68,7 @@ export function CutRow({ rowNumber, form, errors, onChange, onRemove }: CutRowPr
             onSubmitEditing={() => tagRef.current?.focus()}
           />
         </View>
-        <View className="grow basis-32">
+        <View className="grow basis-[88px]">
           <TextField
             {...getFieldProps('tag')}
             {...LITERAL_INPUT_PROPS}
@@ -77,6 +78,14 @@ export function CutRow({ rowNumber, form, errors, onChange, onRemove }: CutRowPr
           />
         </View>
       </View>
+      {FIELD_NAMES.filter((name) => errors[name]).map((name) => (
+        <View key={name} className="px-1 pt-2">
+          <AppText variant="caption" color="error">
+            {text.fields[name]}
+          </AppText>
+          <ErrorText error={errors[name]} />
+        </View>
+      ))}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ export function LineNotices(): ReactElement | null {
     )
     .join('\n');
   return (
-    <ScrollView className="max-h-40 shrink-0 grow-0" contentContainerClassName="px-3 py-1">
+    <ScrollView className="z-10 max-h-40 shrink-0 grow-0" contentContainerClassName="px-3 py-1">
       <Notice
         title={text.lineNoticesTitle}
         message={message}

@@ -81,6 +81,7 @@ export function CatalogScreen(): ReactElement {
       ) : (
         <List
           data={visibleItems}
+          isUnderHeader={false}
           keyExtractor={getItemKey}
           renderItem={renderItem}
           ListFooterComponent={

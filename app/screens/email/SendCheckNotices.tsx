@@ -46,6 +46,12 @@ export function SendCheckNotices({
     return checkOrderContent(content, earlierOrders, findItem, openedAt);
   }, [content, orders, findItem, openedAt]);
 
+  /** An unsafe character can also come from the wording, the signature or an edit of the body. */
+  function isCausedByCart({ kind, line }: SendCheck): boolean {
+    const headerText = content.siteName + content.destination + content.note;
+    return kind === 'sunday' || line !== undefined || checkEmailBody(headerText, []).length > 0;
+  }
+
   function showInCart({ line }: SendCheck): void {
     const params = { highlight: { itemId: line?.itemId } };
     navigation.navigate('Tabs', { screen: 'Cart', params }, { pop: true });
@@ -61,7 +67,7 @@ export function SendCheckNotices({
           }
           message={describeCheck(check, text)}
           action={
-            check.line || check.kind === 'sunday'
+            isCausedByCart(check)
               ? { label: text.preview.checks.review, onPress: () => showInCart(check) }
               : undefined
           }

@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -38,6 +39,8 @@ export function FrequentRow({
   const dispatch = useAppDispatch();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [item.id]);
+
   // The list reuses a swiped row for another item.
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id]);
 
@@ -50,9 +53,12 @@ export function FrequentRow({
       ref={swipeableRef}
       rightThreshold={SWIPE_THRESHOLD}
       renderRightActions={() => <HideIndicator />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableOpen={hideItem}
     >
       <ItemRow
+        ignoresTouches={isSwiping}
         item={item}
         caption={text.formatOrderCount(orderCount)}
         swipeAction={{ label: text.hide, onAction: hideItem }}

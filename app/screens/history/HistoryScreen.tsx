@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { OrderCard } from '@/app/screens/history/OrderCard';
 import { OrderLoadNotice } from '@/app/screens/history/OrderLoadNotice';
+import { OrderSkeletons } from '@/app/screens/history/OrderSkeletons';
 import { BrowseCatalogButton } from '@/components/BrowseCatalogButton';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -29,7 +30,8 @@ export function HistoryScreen(): ReactElement {
   const { history: text, siteTotals, tabs } = useText();
   const navigation = useNavigation();
   const orders = useAppSelector((state) => state.orders);
-  const isLoaded = useAppSelector((state) => state.storageStatus.orderLoadStatus === 'loaded');
+  const loadStatus = useAppSelector((state) => state.storageStatus.orderLoadStatus);
+  const isLoaded = loadStatus === 'loaded';
   const [query, setQuery] = useState('');
   useOrderIndexing(orders);
   const rows = useMemo(() => insertMonthHeadings(searchOrders(orders, query)), [orders, query]);
@@ -76,6 +78,7 @@ export function HistoryScreen(): ReactElement {
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}
+          ListEmptyComponent={loadStatus === 'loading' ? OrderSkeletons : null}
           scrollResetKey={`${orders[0]?.id}/${query}`}
         />
       )}

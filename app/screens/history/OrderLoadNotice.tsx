@@ -16,7 +16,7 @@ export function OrderLoadNotice(): ReactElement | null {
   if (status === 'loaded') return null;
 
   return (
-    <View className="px-3 py-1.5">
+    <View className="z-10 px-3 py-1.5">
       {status === 'failed' ? (
         <Notice tone="error" message={text.loadFailed} />
       ) : (

@@ -10,9 +10,11 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ItemText } from '@/components/items/ItemSummary';
 import { List } from '@/components/List';
+import { PictogramTile } from '@/components/pictograms/PictogramTile';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { getPictogram } from '@/domain/catalog/families';
 import { buildSiteTotalsCsv } from '@/domain/csv/buildSiteTotalsCsv';
 import { parseLocalDate } from '@/domain/dates/localDate';
 import {
@@ -25,6 +27,8 @@ import {
 import type { Order } from '@/domain/orders/order';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useItem } from '@/hooks/useItem';
 import { useLanguage, useText } from '@/hooks/useLanguage';
 import { useToday } from '@/hooks/useToday';
 import { shareCsv } from '@/redux/thunks/csvThunks';
@@ -32,10 +36,15 @@ import { shareCsv } from '@/redux/thunks/csvThunks';
 /** A string is a section label. */
 type Row = string | SiteTotal | Order;
 
+const DELETED_ITEM = { presetId: null, category: 'other' } as const;
+
 function TotalCard({ total }: { total: SiteTotal }): ReactElement {
   const { units, common } = useText();
+  const isNarrow = useIsNarrowLayout();
+  const item = useItem(total.itemId) ?? DELETED_ITEM;
   return (
     <Card className="flex-row items-center gap-3 px-3 py-2.5">
+      {!isNarrow && <PictogramTile pictogram={getPictogram(item)} category={item.category} />}
       <ItemText item={total} />
       <View className="items-end">
         <AppText variant="quantity" maxFontSizeMultiplier={1.5}>

@@ -77,9 +77,15 @@ export function ItemEditorScreen({ route }: StackScreenProps<'ItemEditor'>): Rea
       saveLabel={addsToCart ? text.saveAndAdd : undefined}
     >
       <Card className="gap-3 p-3">
-        <TextField label={text.fields.name} isRequired {...getFieldProps('name', 'partNumber')} />
+        <TextField
+          label={text.fields.name}
+          placeholder={text.placeholders.name}
+          isRequired
+          {...getFieldProps('name', 'partNumber')}
+        />
         <TextField
           label={text.fields.partNumber}
+          placeholder={text.placeholders.partNumber}
           isRequired
           {...LITERAL_INPUT_PROPS}
           autoCapitalize="characters"
@@ -93,6 +99,7 @@ export function ItemEditorScreen({ route }: StackScreenProps<'ItemEditor'>): Rea
         />
         <TextField
           label={text.fields.spec}
+          placeholder={text.placeholders.spec}
           {...LITERAL_INPUT_PROPS}
           {...getFieldProps('spec', 'step')}
         />

@@ -55,6 +55,7 @@ export function SenderEditorScreen(): ReactElement {
         <TextField
           label={text.fields.defaultDestination}
           hint={text.defaultDestinationHint}
+          placeholder={cart.destinationPlaceholder}
           returnKeyType="done"
           {...form.getFieldProps('defaultDestination')}
         />

@@ -136,6 +136,7 @@ export function SupplierEditorScreen({ route }: StackScreenProps<'SupplierEditor
         />
         <TextField
           label={text.fields.email}
+          placeholder={text.emailPlaceholder}
           isRequired
           {...ADDRESS_INPUT_PROPS}
           {...getFieldProps('email', 'cc')}

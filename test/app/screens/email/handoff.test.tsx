@@ -27,7 +27,7 @@ async function expectOneCountedOrder(): Promise<void> {
   await openTab('History');
   expect(screen.getAllByRole('button', { name: /^Block A,/ })).toHaveLength(1);
   await openTab('Frequent');
-  expect(screen.getAllByText('Ordered 1 time')).toHaveLength(2);
+  expect(screen.getAllByText('Ordered once')).toHaveLength(2);
   await openTab('Cart');
   expect(screen.getByText('Cart is empty')).toBeOnTheScreen();
 }

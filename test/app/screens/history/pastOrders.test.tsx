@@ -199,6 +199,6 @@ describe('the detail', () => {
     await openTab('History');
     expect(screen.getByText('No orders yet')).toBeOnTheScreen();
     await openTab('Frequent');
-    expect(screen.getByText('Ordered 1 time')).toBeOnTheScreen();
+    expect(screen.getByText('Ordered once')).toBeOnTheScreen();
   });
 });

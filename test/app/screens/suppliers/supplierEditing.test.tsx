@@ -92,6 +92,18 @@ test('a new default replaces the old one', async () => {
   expect(screen.getByRole('button', { name: /, Default$/ })).toHaveTextContent(/Kita Supply/);
 });
 
+test('a new default does not change the supplier of the order in progress', async () => {
+  await launchOnSuppliers(buildComposableData());
+  await pressButton(/^Kita Supply/);
+  await pressElement(screen.getByRole('switch', { name: 'Default supplier' }));
+  await pressButton('Save');
+
+  await pressButton('Back');
+  await openTab('Cart');
+
+  expect(screen.getByRole('button', { name: /^Supplier, Minato Denzai/ })).toBeOnTheScreen();
+});
+
 describe('deleting a supplier', () => {
   test.each([
     ['chosen in the cart', { supplierId: OTHER_SUPPLIER.id }, /^Kita Supply/],

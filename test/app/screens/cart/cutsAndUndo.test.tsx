@@ -58,6 +58,23 @@ describe('the cut editor', () => {
     expect(listItemRows()).toEqual([[CVT60, '70 m']]);
   });
 
+  it('keeps a single cut without a tag as a cut', async () => {
+    await openEditor(buildCartLine(CVT60, 48));
+    await pressButton('Save');
+
+    expect(screen.getByText('48m × 1')).toBeOnTheScreen();
+  });
+
+  it('leaves the total as a plain quantity when every cut is removed', async () => {
+    await openEditor();
+    await pressButton('Remove cut 2');
+    await pressButton('Remove cut 1');
+    await pressButton('Save');
+    await pressButton(`Increase ${CVT60}`);
+
+    expect(listItemRows()).toEqual([[CVT60, '128 m']]);
+  });
+
   it('saves a total of 9,999 m and refuses more', async () => {
     await openEditor();
     await enterCut(1, '9930', '1');
