@@ -46,7 +46,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
         <AppText
           variant="label"
           color="surface"
-          className="flex-1 py-2.5 pr-2"
+          className="flex-1 py-2.5 pr-3"
           maxFontSizeMultiplier={2}
         >
           {message}

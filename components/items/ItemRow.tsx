@@ -21,10 +21,7 @@ interface ItemRowContentProps {
   isInCartList?: boolean;
 }
 
-interface ItemRowProps extends Pick<ItemRowContentProps, 'item' | 'caption' | 'swipeAction'> {
-  /** Set during a swipe, whose end must not count as a tap on the row or its stepper. */
-  ignoresTouches?: boolean;
-}
+type ItemRowProps = Omit<ItemRowContentProps, 'line' | 'isInCartList'>;
 
 /** The item, which opens its detail, beside or above its stepper. */
 export function ItemRowContent({
@@ -56,13 +53,10 @@ export function ItemRowContent({
 }
 
 /** Subscribes to its own cart line, so that a stepper tap renders no other row. */
-export const ItemRow = memo(function ItemRow({
-  ignoresTouches = false,
-  ...props
-}: ItemRowProps): ReactElement {
+export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement {
   const line = useAppSelector((state) => selectCartLine(state, props.item.id));
   return (
-    <Card isSelected={line !== undefined} className={ignoresTouches ? 'pointer-events-none' : ''}>
+    <Card isSelected={line !== undefined}>
       <ItemRowContent {...props} line={line} />
     </Card>
   );

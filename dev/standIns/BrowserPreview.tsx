@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { App } from '@/app/App';
 import { createBrowserServices } from '@/dev/standIns/browserServices';
+import { cancelClickAfterDrag } from '@/dev/standIns/cancelClickAfterDrag';
 import { MailAppStandIn } from '@/dev/standIns/MailAppStandIn';
 
 /** Makes text inputs behave as on a phone: they grow with their text and draw no focus ring. */
@@ -18,6 +19,8 @@ const PHONE_FRAME_STYLE = {
 export function BrowserPreview(): ReactElement {
   const [mailtoUrl, setMailtoUrl] = useState<string | null>(null);
   const [services] = useState(() => createBrowserServices(setMailtoUrl));
+  useEffect(() => cancelClickAfterDrag(), []);
+
   return (
     <View style={PHONE_FRAME_STYLE}>
       <style>{PHONE_LIKE_CSS}</style>

@@ -50,6 +50,11 @@ export const CartLineCard = memo(function CartLineCard({
         caption={isHighlighted ? text.checkThisLine : undefined}
         isInCartList
       />
+      {item.note !== '' && (
+        <AppText variant="detail" color="warning" className="px-3 pb-2">
+          {item.note}
+        </AppText>
+      )}
       <Divider />
       {line.cuts && (
         <>

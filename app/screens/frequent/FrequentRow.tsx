@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -39,8 +38,6 @@ export function FrequentRow({
   const dispatch = useAppDispatch();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  const [isSwiping, setIsSwiping] = useRecyclingState(false, [item.id]);
-
   // The list reuses a swiped row for another item.
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id]);
 
@@ -53,12 +50,10 @@ export function FrequentRow({
       ref={swipeableRef}
       rightThreshold={SWIPE_THRESHOLD}
       renderRightActions={() => <HideIndicator />}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+
       onSwipeableOpen={hideItem}
     >
       <ItemRow
-        ignoresTouches={isSwiping}
         item={item}
         caption={text.formatOrderCount(orderCount)}
         swipeAction={{ label: text.hide, onAction: hideItem }}
