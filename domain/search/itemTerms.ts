@@ -29,10 +29,13 @@ const ENGLISH_WORD_PATTERN = /[a-z]{3,}/g;
 
 const termsByItem = new WeakMap<CatalogItem, ItemTerms>();
 
-/** Presets repeat most of their text, and that text is bounded, so its analysis is kept. */
+/** Preset text and makers repeat, and there are few of them, so their analyses are kept. */
 const analysesByPresetText = new Map<string, TextAnalysis>();
+const analysesByMaker = new Map<string, TextAnalysis>();
 
 interface TextAnalysis {
+  foldedText: string;
+  tokens: Token[];
   terms: string[];
   headNoun: string | undefined;
   dimensionKeys: string[];
@@ -55,6 +58,8 @@ function analyzeText(text: string, missingUnit: string): TextAnalysis {
   const tokens = tokenizeText(foldedText);
   const joinedWords = foldedText.match(HYPHENATED_WORD_PATTERN)?.map(removeSeparators) ?? [];
   return {
+    foldedText,
+    tokens,
     terms: [...tokens.flatMap((token) => listTokenTerms(token, missingUnit)), ...joinedWords],
     headNoun: findHeadNoun(foldedText, tokens),
     dimensionKeys: listDimensionKeys(tokens),
@@ -71,18 +76,20 @@ function analyzePresetText(text: string): TextAnalysis {
   return analysis;
 }
 
+function analyzeMaker(maker: string): TextAnalysis {
+  const analysis = analysesByMaker.get(maker) ?? analyzeTypedText(maker);
+  analysesByMaker.set(maker, analysis);
+  return analysis;
+}
+
 function extractItemTerms(item: CatalogItem): ItemTerms {
   const { names, specs, aliases, isPresetText } = getSearchableText(item);
   const analyzeItemText = isPresetText ? analyzePresetText : analyzeTypedText;
   const nameAnalyses = names.map(analyzeItemText);
-  const identityAnalyses = [
-    analyzeItemText(item.partNumber),
-    ...nameAnalyses,
-    analyzeTypedText(item.maker),
-  ];
+  const partNumberAnalysis = analyzeItemText(item.partNumber);
+  const identityAnalyses = [partNumberAnalysis, ...nameAnalyses, analyzeMaker(item.maker)];
   const aliasAnalyses = aliases.map(analyzePresetText);
   const specAnalyses = specs.map(analyzeItemText);
-  const foldedPartNumber = foldText(item.partNumber);
   return {
     nameTerms: identityAnalyses.flatMap(({ terms }) => terms),
     aliasTerms: aliasAnalyses.flatMap(({ terms }) => terms),
@@ -91,8 +98,8 @@ function extractItemTerms(item: CatalogItem): ItemTerms {
     dimensionKeys: [...identityAnalyses, ...aliasAnalyses, ...specAnalyses].flatMap(
       ({ dimensionKeys }) => dimensionKeys,
     ),
-    partNumberSequenceKey: buildSequenceKey(tokenizeText(foldedPartNumber)),
-    compactPartNumber: removeSeparators(foldedPartNumber),
+    partNumberSequenceKey: buildSequenceKey(partNumberAnalysis.tokens),
+    compactPartNumber: removeSeparators(partNumberAnalysis.foldedText),
     isFoundByFragment: !isPresetText || item.maker !== '',
   };
 }
