@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CatalogEmptyState } from '@/app/screens/catalog/CatalogEmptyState';
@@ -31,9 +31,10 @@ export function CatalogScreen(): ReactElement {
   const [typedText, setTypedText] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
 
-  const query = typedText.trim();
+  // The field shows a keystroke first. The list follows, once there is an index to search.
+  const query = useDeferredValue(searchIndex ? typedText.trim() : '');
   const matches = useMemo(
-    () => (query === '' ? items : searchItems(searchIndex, query)),
+    () => (searchIndex && query !== '' ? searchItems(searchIndex, query) : items),
     [items, query, searchIndex],
   );
   const visibleItems = useMemo(() => filterItems(matches, filter), [matches, filter]);

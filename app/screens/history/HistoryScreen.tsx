@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { OrderCard } from '@/app/screens/history/OrderCard';
 import { OrderLoadNotice } from '@/app/screens/history/OrderLoadNotice';
@@ -15,7 +15,7 @@ import { insertMonthHeadings, type HistoryRow } from '@/domain/history/historyRo
 import { searchOrders } from '@/domain/history/searchOrders';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
-import { useOrderIndexing } from '@/hooks/useSearchIndex';
+import { useIndexedOrders } from '@/hooks/useSearchIndex';
 
 function MonthHeading({ month }: { month: Date }): ReactElement {
   return <SectionLabel label={useText().dates.formatMonth(month)} />;
@@ -32,9 +32,15 @@ export function HistoryScreen(): ReactElement {
   const orders = useAppSelector((state) => state.orders);
   const loadStatus = useAppSelector((state) => state.storageStatus.orderLoadStatus);
   const isLoaded = loadStatus === 'loaded';
-  const [query, setQuery] = useState('');
-  useOrderIndexing(orders);
-  const rows = useMemo(() => insertMonthHeadings(searchOrders(orders, query)), [orders, query]);
+  const [typedText, setTypedText] = useState('');
+  const query = useDeferredValue(typedText);
+  const indexedOrders = useIndexedOrders(orders);
+  const searchedOrders = query === '' ? orders : indexedOrders;
+  const isIndexing = searchedOrders !== orders;
+  const rows = useMemo(
+    () => insertMonthHeadings(searchOrders(searchedOrders, query)),
+    [searchedOrders, query],
+  );
 
   if (orders.length === 0 && isLoaded) {
     return (
@@ -62,15 +68,15 @@ export function HistoryScreen(): ReactElement {
         <SearchField
           label={text.searchLabel}
           placeholder={text.searchPlaceholder}
-          value={query}
-          onChangeText={setQuery}
+          value={typedText}
+          onChangeText={setTypedText}
         />
       }
     >
       <OrderLoadNotice />
-      {rows.length === 0 && isLoaded ? (
+      {rows.length === 0 && isLoaded && !isIndexing ? (
         <EmptyState icon="search" title={text.noMatchTitle} message={text.noMatchMessage}>
-          <Button variant="outlined" label={text.showAll} onPress={() => setQuery('')} />
+          <Button variant="outlined" label={text.showAll} onPress={() => setTypedText('')} />
         </EmptyState>
       ) : (
         <List
@@ -78,7 +84,7 @@ export function HistoryScreen(): ReactElement {
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}
-          ListEmptyComponent={loadStatus === 'loading' ? OrderSkeletons : null}
+          ListEmptyComponent={loadStatus === 'loading' || isIndexing ? OrderSkeletons : null}
           scrollResetKey={`${orders[0]?.id}/${query}`}
         />
       )}
