@@ -19,6 +19,8 @@ import { useText } from '@/hooks/useLanguage';
 import { discardCart } from '@/redux/thunks/cartThunks';
 
 const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
+/** The default of 10 rows blocks input for several frames. */
+const ROWS_PER_BATCH = 3;
 
 export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): ReactElement {
   const { cart: text, tabs, common } = useText();
@@ -77,6 +79,7 @@ export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): React
         ListFooterComponent={DeliverySection}
         itemLayoutAnimation={ROW_TRANSITION}
         initialNumToRender={6}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
         removeClippedSubviews={false}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current?.scrollToOffset({ offset: index * averageItemLength })
