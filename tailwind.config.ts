@@ -17,7 +17,10 @@ function buildCssVariables(colors: ThemeColors): Record<string, string> {
 }
 
 export default {
-  content: { relative: true, files: ['./{app,components}/**/*.tsx', './dev/standIns/**/*.tsx'] },
+  content: {
+    relative: true,
+    files: ['./{app,components}/**/*.{ts,tsx}', './dev/standIns/**/*.tsx'],
+  },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module typings
   presets: [require('nativewind/preset')],
   theme: {

@@ -9,15 +9,14 @@ import { SheetHost } from '@/components/sheets/SheetHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { LanguageContext, usePhoneLanguage } from '@/hooks/useLanguage';
+import { selectPromptedOrder } from '@/redux/selectors/orderSelectors';
 
 export function AppContent(): ReactElement {
   useAppLifecycle();
   const navigationRef = useNavigationContainerRef<RootStackParams>();
   const phoneLanguage = usePhoneLanguage();
   const language = useAppSelector((state) => state.settings.appLanguage) ?? phoneLanguage;
-  const promptedOrder = useAppSelector((state) =>
-    state.sentPrompt.isDeferred ? null : state.pendingOrder,
-  );
+  const promptedOrder = useAppSelector(selectPromptedOrder);
 
   function showHistory(): void {
     navigationRef.navigate('Tabs', { screen: 'History' }, { pop: true });

@@ -5,7 +5,7 @@ const VARIANT_CLASSES = {
   title: 'text-title font-extrabold',
   heading: 'text-heading font-extrabold',
   quantity: 'text-quantity font-extrabold',
-  partNumber: 'text-body font-extrabold',
+  rowTitle: 'text-body font-extrabold',
   strong: 'text-body font-bold',
   body: 'text-body',
   label: 'text-label font-bold',

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
-import { TINT_CLASSES, type Tone } from '@/components/Pill';
+import { TINT_CLASSES, type Tone } from '@/components/tones';
 import { joinText } from '@/domain/text/joinText';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';

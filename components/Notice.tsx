@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
-import { TINT_CLASSES } from '@/components/Pill';
+import { TINT_CLASSES } from '@/components/tones';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 const ICONS = {

@@ -2,16 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-
-export const TINT_CLASSES = {
-  primary: 'bg-primaryTint',
-  secondary: 'bg-secondaryTint',
-  warning: 'bg-warningTint',
-  error: 'bg-errorTint',
-  textSecondary: 'bg-inputBackground',
-};
-
-export type Tone = keyof typeof TINT_CLASSES;
+import { TINT_CLASSES, type Tone } from '@/components/tones';
 
 export function Pill({ label, tone = 'primary' }: { label: string; tone?: Tone }): ReactElement {
   return (

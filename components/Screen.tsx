@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/Backdrop';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { HeaderCard } from '@/components/HeaderCard';
 import { StorageBanners } from '@/components/StorageBanners';
 import { ToastView } from '@/components/ToastView';
-import { listStyles } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 interface ScreenProps {
@@ -19,6 +19,8 @@ interface ScreenProps {
   headerContent?: ReactNode;
   /** Pinned below the content. */
   footer?: ReactNode;
+  /** Set where a tap puts a new control under the finger. Each new value restarts `DoubleTapGuard`. */
+  tapGuardKey?: string;
   children: ReactNode;
 }
 
@@ -46,6 +48,7 @@ export function Screen({
   headerAccessory,
   headerContent,
   footer,
+  tapGuardKey,
   children,
 }: ScreenProps): ReactElement {
   const navigation = useNavigation();
@@ -69,18 +72,7 @@ export function Screen({
         </View>
         {footer ? <View className="gap-2 px-3 pb-2.5 pt-1">{footer}</View> : null}
       </KeyboardAvoidingView>
+      {tapGuardKey !== undefined && <DoubleTapGuard key={tapGuardKey} />}
     </View>
-  );
-}
-
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={listStyles.underHeader}
-      contentContainerStyle={[listStyles.underHeaderContent, { gap: 8 }]}
-    >
-      {children}
-    </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
 import { dismissDamageReport } from '@/redux/slices/storageStatusSlice';
 import { retryFailedWrites } from '@/redux/thunks/storageThunks';
+import { listDataAreas } from '@/storage/keys';
 
 export function StorageBanners(): ReactElement | null {
   const { app: text, common } = useText();
@@ -28,27 +29,11 @@ export function StorageBanners(): ReactElement | null {
         <Notice
           title={text.damagedTitle}
           message={text.formatDamagedMessage(
-            listDamagedAreas(damagedKeys).map((area) => text.dataAreas[area]),
+            listDataAreas(damagedKeys).map((area) => text.dataAreas[area]),
           )}
           action={{ label: common.ok, onPress: () => dispatch(dismissDamageReport()) }}
         />
       )}
     </View>
   );
-}
-
-const DATA_AREAS = [
-  'manifest',
-  'settings',
-  'suppliers',
-  'usage',
-  'cart',
-  'pendingOrder',
-  'items',
-  'order',
-] as const;
-
-/** A storage key starts with the name of the data that it holds. */
-function listDamagedAreas(keys: readonly string[]): (typeof DATA_AREAS)[number][] {
-  return DATA_AREAS.filter((area) => keys.some((key) => key.startsWith(area)));
 }

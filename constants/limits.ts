@@ -27,7 +27,7 @@ export const MAX_LENGTH = {
   emailBody: 250_000,
 } as const;
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = {
   csv: 5 * BYTES_PER_MEGABYTE,

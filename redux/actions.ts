@@ -18,8 +18,8 @@ export const deleteItem = createAction<CatalogItem>('deleteItem');
 export const loadOrderIntoCart = createAction<{
   cart: Cart;
   notices: LineNotice[];
-  /** The cart that "Replace" discarded, for Undo. */
-  replacedCart: Cart | null;
+  /** For Undo; null when the cart had no lines. */
+  previousCart: Cart | null;
 }>('loadOrderIntoCart');
 
 /** Runs the check of `removeStaleCartLines` on a state that came from storage. */

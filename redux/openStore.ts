@@ -1,6 +1,7 @@
+import { checkCartLines } from '@/redux/actions';
 import { startPersistence, type Persistence } from '@/redux/persistence';
 import { createAppStore, type AppStore } from '@/redux/store';
-import { reconcileCart } from '@/redux/thunks/cartThunks';
+
 import type { Services } from '@/services/types';
 import { joinNamedValues } from '@/storage/namedValues';
 import { readStorage, type LoadFailure } from '@/storage/readStorage';
@@ -19,6 +20,6 @@ export async function openStore(services: Services): Promise<OpenStoreResult> {
   };
   const store = createAppStore({ services, persistence }, joinNamedValues(content.values));
   const startedPersistence = startPersistence(store, services.keyValueStore, content);
-  store.dispatch(reconcileCart());
+  store.dispatch(checkCartLines());
   return { status: 'opened', store };
 }

@@ -77,7 +77,7 @@ export function startPersistence(
         store.dispatch(failOrderLoad());
         return false;
       }
-      // No save may start between these two calls: it would take the batch for deleted.
+      // No save may start between these two calls: it would treat the batch as deleted.
       writer.registerLoadedOrders(batch);
       store.dispatch(
         appendLoadedOrders([...batch.orderBySequence.values()].filter((order) => order !== null)),

@@ -64,7 +64,7 @@ function keepCartSupplier(state: RootState, previousSuppliers: Supplier[]): Root
   };
 }
 
-/** Keeps the cart consistent with the catalogue and the suppliers, within the action that changes them. */
+/** Keeps the cart consistent with the catalog and the suppliers, within the action that changes them. */
 export function rootReducer(
   previousState: Partial<RootState> | undefined,
   action: UnknownAction,

@@ -5,7 +5,7 @@ import { timestampSchema } from '@/domain/fieldSchemas';
 import type { UserData } from '@/domain/userData';
 import type { PickedFile } from '@/services/types';
 import type { ProgressListener } from '@/storage/batches';
-import { countUtf8Bytes } from '@/storage/json';
+import { countUtf8Bytes } from '@/domain/text/countUtf8Bytes';
 import { FORMAT_VERSION, newerFormatSchema } from '@/storage/manifest';
 import { InvalidDataError, parseField, validateUserData } from '@/storage/validateUserData';
 

@@ -11,7 +11,3 @@ export function parseJson<T>(text: string | null, schema: z.ZodType<T>): T | und
   }
   return schema.safeParse(json).data;
 }
-
-export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}

@@ -29,3 +29,19 @@ export function parseOrderKey(key: string): number | null {
 export function isDataKey(key: string): boolean {
   return ORDER_KEY_PATTERN.test(key) || VALUE_KEY_PATTERN.test(key);
 }
+
+const DATA_AREAS = [
+  'manifest',
+  'settings',
+  'suppliers',
+  'usage',
+  'cart',
+  'pendingOrder',
+  'items',
+  'order',
+] as const;
+
+/** A storage key starts with the name of the data that it holds. */
+export function listDataAreas(keys: readonly string[]): (typeof DATA_AREAS)[number][] {
+  return DATA_AREAS.filter((area) => keys.some((key) => key.startsWith(area)));
+}

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { MAX_COUNT } from '@/constants/limits';
-import { cartSchema } from '@/domain/cart/cart';
+import { cartSchema, type CartLine } from '@/domain/cart/cart';
+import { sumCutLengths } from '@/domain/cart/cuts';
 import { catalogItemSchema, isOwnItem } from '@/domain/catalog/catalogItem';
 import { orderSchema } from '@/domain/orders/order';
 import { usageStatSchema } from '@/domain/orders/usage';
@@ -9,7 +10,7 @@ import { settingsSchema } from '@/domain/settings/settings';
 import { supplierSchema } from '@/domain/suppliers/supplier';
 import type { UserData } from '@/domain/userData';
 import { splitIntoBatches, yieldToEventLoop, type ProgressListener } from '@/storage/batches';
-import { countUtf8Bytes } from '@/storage/json';
+import { countUtf8Bytes } from '@/domain/text/countUtf8Bytes';
 
 /** Android cannot read a value of this size. */
 const MAX_VALUE_BYTES = 2_000_000;
@@ -63,14 +64,20 @@ function assertUniqueIds<T>(path: string, records: readonly T[], idField: keyof 
   }
 }
 
+function assertValidLines(path: string, lines: readonly CartLine[]): void {
+  assertUniqueIds(path, lines, 'itemId');
+  const index = lines.findIndex(({ qty, cuts }) => cuts && sumCutLengths(cuts) !== qty);
+  if (index >= 0) throw new InvalidDataError(`${path}.${index}.qty: Expected the total of cuts`);
+}
+
 /** A reference to a deleted item or supplier is valid: the app produces those itself. */
 function assertConsistency({ suppliers, cart, items, usage, orders }: UserData): void {
   assertUniqueIds('suppliers', suppliers, 'id');
-  assertUniqueIds('cart.lines', cart.lines, 'itemId');
+  assertValidLines('cart.lines', cart.lines);
   assertUniqueIds('items', items, 'id');
   assertUniqueIds('usage', usage, 'itemId');
   assertUniqueIds('orders', orders, 'id');
-  orders.forEach((order, index) => assertUniqueIds(`orders.${index}.lines`, order.lines, 'itemId'));
+  orders.forEach((order, index) => assertValidLines(`orders.${index}.lines`, order.lines));
   if (items.filter(isOwnItem).length > MAX_COUNT.ownItems) {
     throw new InvalidDataError(`items: Expected at most ${MAX_COUNT.ownItems} own items`);
   }

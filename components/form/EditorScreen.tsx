@@ -3,7 +3,8 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 
 import { Button } from '@/components/Button';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useText } from '@/hooks/useLanguage';
 
 interface EditorScreenProps<Result> {

@@ -28,6 +28,12 @@ export const WRAPPING_INPUT_PROPS = {
   returnKeyType: 'done',
 } satisfies InputProps;
 
+/** Return keeps the keyboard open for the next field. */
+export const NEXT_FIELD_PROPS = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+} satisfies InputProps;
+
 /** An unframed text input in the theme's colors. */
 export function Input({ className = '', ...inputProps }: InputProps): ReactElement {
   const colors = useThemeColors();

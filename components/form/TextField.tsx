@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/form/ErrorText';
-import { Input, type InputProps } from '@/components/form/Input';
+import { Input, NEXT_FIELD_PROPS, type InputProps } from '@/components/form/Input';
 import type { FieldError } from '@/domain/text/fieldError';
 import { useText } from '@/hooks/useLanguage';
 
@@ -50,7 +50,7 @@ export function TextField({
       <FieldLabel label={label} isRequired={isRequired} />
       <Input
         aria-label={label}
-        {...(movesToNextField && { returnKeyType: 'next', submitBehavior: 'submit' })}
+        {...(movesToNextField && NEXT_FIELD_PROPS)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className={`rounded-control border-2 bg-inputBackground px-3 py-3 text-[16px] ${error ? 'border-error' : validBorderClass}`}

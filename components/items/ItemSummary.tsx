@@ -15,7 +15,7 @@ interface ItemTextProps {
 export function ItemText({ item, caption }: ItemTextProps): ReactElement {
   return (
     <View className="flex-1">
-      <AppText variant="partNumber">{item.partNumber}</AppText>
+      <AppText variant="rowTitle">{item.partNumber}</AppText>
       {item.name !== item.partNumber && <AppText variant="detail">{item.name}</AppText>}
       {item.spec !== '' && (
         <AppText variant="detail" color="textSecondary">

@@ -14,6 +14,7 @@ import { listRoundQuantities } from '@/domain/cart/suggestions';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
 import { findLastQuantity } from '@/domain/orders/itemHistory';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { useText } from '@/hooks/useLanguage';
 import { useSheet } from '@/hooks/useSheet';
 import { setQuantity } from '@/redux/thunks/cartThunks';
@@ -33,6 +34,7 @@ export function QuantitySheet({
   const dispatch = useAppDispatch();
   const { hideSheet } = useSheet();
   const orders = useAppSelector((state) => state.orders);
+  const inputRef = useAutoFocus();
   const [typedText, setTypedText] = useState(quantity === 0 ? '' : String(quantity));
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
@@ -55,7 +57,7 @@ export function QuantitySheet({
       >
         <Input
           aria-label={text.quantity}
-          autoFocus
+          ref={inputRef}
           {...NUMBER_INPUT_PROPS}
           submitBehavior="submit"
           placeholder="0"

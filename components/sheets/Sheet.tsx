@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
-import { TINT_CLASSES, type Tone } from '@/components/Pill';
+import { TINT_CLASSES, type Tone } from '@/components/tones';
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
 import { useText } from '@/hooks/useLanguage';
 

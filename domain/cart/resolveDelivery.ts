@@ -5,7 +5,7 @@ import type { Supplier } from '@/domain/suppliers/supplier';
 /** The cart header with its defaults applied. */
 export interface Delivery {
   supplier: Supplier | undefined;
-  /** The header names a supplier that no longer exists. No other supplier takes its position. */
+  /** The header names a supplier that no longer exists. There is no fallback to another. */
   isSupplierDeleted: boolean;
   date: string;
   isDateInPast: boolean;

@@ -1,4 +1,4 @@
-/** The catalogue is the bundled presets overlaid with the stored items. */
+/** The catalog is the bundled presets overlaid with the stored items. */
 
 import type { Language } from '@/constants/languages';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
@@ -16,7 +16,7 @@ export function createItemFinder(storedItemsById: StoredItemsById, language: Lan
   };
 }
 
-/** Returns the visible presets in catalogue order, then the own items. */
+/** Returns the visible presets in catalog order, then the own items. */
 export function listCatalogItems(
   storedItemsById: StoredItemsById,
   language: Language,

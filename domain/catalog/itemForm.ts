@@ -2,7 +2,6 @@ import { MAX_LENGTH } from '@/constants/limits';
 import { parseQuantity } from '@/domain/cart/parseQuantity';
 import {
   DEFAULT_CUT_LENGTH_STEP,
-  isOwnItem,
   type CatalogItem,
   type ItemFields,
 } from '@/domain/catalog/catalogItem';
@@ -76,12 +75,12 @@ export function validateItemForm(form: ItemForm): ValidationResult<ItemFields, k
 
 /** Returns a lookup of the own items other than `editedItemId`, ignoring width and case. */
 export function createDuplicateFinder(
-  storedItems: readonly CatalogItem[],
+  ownItems: readonly CatalogItem[],
   editedItemId: string | undefined,
 ): (partNumber: string) => CatalogItem | undefined {
   const itemsByPartNumber = new Map(
-    storedItems
-      .filter((item) => isOwnItem(item) && item.id !== editedItemId)
+    ownItems
+      .filter((item) => item.id !== editedItemId)
       .map((item) => [normalizeText(item.partNumber), item]),
   );
   return (partNumber) => itemsByPartNumber.get(normalizeText(partNumber.trim()));

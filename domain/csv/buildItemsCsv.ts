@@ -1,6 +1,7 @@
 import type { Language } from '@/constants/languages';
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
+import { countUtf8Bytes } from '@/domain/text/countUtf8Bytes';
 
 import { cleanItemFields } from './cellText';
 import { ITEM_FIELDS } from './csvItem';
@@ -25,5 +26,5 @@ export function buildItemsCsv(ownItems: readonly CatalogItem[], language: Langua
 
 /** Returns whether the import would refuse `csvText`, saved as UTF-8, as too large. */
 export function exceedsImportLimit(csvText: string): boolean {
-  return new TextEncoder().encode(csvText).length > MAX_FILE_BYTES.csv;
+  return countUtf8Bytes(csvText) > MAX_FILE_BYTES.csv;
 }

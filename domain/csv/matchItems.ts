@@ -89,7 +89,7 @@ function pairByKey(
   };
 }
 
-/** Of rows with one key, those with a stored item of their own stand; failing that, the first. */
+/** Among rows with one key, keeps those matched to a stored item, or else the first row. */
 function markDuplicates(rows: readonly CsvItem[], getKey: KeyFunction, matches: ItemMatches): void {
   groupByKey(rows, getKey).forEach((group) => {
     const originalRow = group.find((row) => matches.storedItems.has(row)) ?? group[0];
@@ -115,7 +115,7 @@ function pairUnchanged(group: Candidates, matches: ItemMatches): readonly Catalo
   return items;
 }
 
-/** Duplicates are set aside before any update, so that a second import of a file changes nothing. */
+/** Duplicates are excluded before any update, so that a second import of a file changes nothing. */
 function matchPartNumberGroup(group: Candidates, matches: ItemMatches): void {
   const items = pairUnchanged(group, matches);
   const getIdentityKey = createKeyFunction(IDENTITY_FIELDS, group.rows);

@@ -4,6 +4,7 @@ import type { CatalogItem } from '@/domain/catalog/catalogItem';
 import type { EmailMessage } from '@/domain/email/emailMessage';
 import type { Order, OrderContent, OrderLine } from '@/domain/orders/order';
 import type { Supplier } from '@/domain/suppliers/supplier';
+import { joinText } from '@/domain/text/joinText';
 
 export interface CartEntry {
   line: CartLine;
@@ -25,7 +26,8 @@ export function buildOrderContent(
   return {
     supplierId: supplier.id,
     supplierSnapshot: { company, branch, contactName, email, cc },
-    siteName: header.siteName.trim(),
+    // A pasted line break would split the subject and the site's totals.
+    siteName: joinText(header.siteName.split(/[\r\n]/), ' '),
     deliveryDate: delivery.date,
     destination: delivery.isPickup ? '' : delivery.destination.trim(),
     note: header.note.trim(),

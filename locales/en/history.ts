@@ -16,7 +16,8 @@ export const historyText = {
     emailSection: 'Email as sent',
     reorder: 'Reorder',
     formatCartNotEmpty: (count: number): string => `Your cart has ${formatCount(count, 'line')}`,
-    reorderQuestion: 'Either way, the site, supplier and destination come from this order.',
+    reorderQuestion:
+      'Either way, the site, supplier and destination come from this order, and the date becomes tomorrow.',
     replace: 'Replace',
     addToCart: 'Add to cart',
     repeat: 'Repeat',

@@ -78,6 +78,8 @@ export const orderingText = {
     sentQuestion: 'Did you send it?',
     unsigned: 'This email has no sender name.',
     addName: 'Add my name',
+    formatChangedAddress: (address: string): string => `This supplier’s address is now ${address}.`,
+    useAddress: 'Use it',
     editedBody: 'Your edits change the email only. Reorder and totals use the lines in the cart.',
     handoffFailures: { noMailApp: 'No mail app found', failed: 'The mail app did not open' },
     formatCopyAdvice: (address: string): string =>

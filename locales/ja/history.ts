@@ -16,7 +16,8 @@ export const historyText: typeof englishText = {
     emailSection: '送ったメール',
     reorder: '再注文',
     formatCartNotEmpty: (count) => `カートに${count}品目あります`,
-    reorderQuestion: 'どちらの場合も、現場・仕入先・納品先はこの注文のものになります。',
+    reorderQuestion:
+      'どちらの場合も、現場・仕入先・納品先はこの注文のものに、日付は明日になります。',
     replace: '入れ替える',
     addToCart: 'カートに追加',
     repeat: '倍数',

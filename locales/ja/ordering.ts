@@ -73,6 +73,8 @@ export const orderingText: typeof englishText = {
     sentQuestion: '送信しましたか？',
     unsigned: '差出人の名前がありません。',
     addName: '名前を入力',
+    formatChangedAddress: (address) => `この仕入先の現在のアドレスは ${address} です。`,
+    useAddress: '宛先にする',
     editedBody: '編集はメールにだけ反映されます。再注文と集計にはカートの内容が使われます。',
     handoffFailures: {
       noMailApp: 'メールアプリがありません',

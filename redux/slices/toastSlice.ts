@@ -22,11 +22,9 @@ export interface Toast {
 }
 
 function buildReorderToast({ payload }: ReturnType<typeof loadOrderIntoCart>): Toast {
-  const { cart, notices, replacedCart } = payload;
+  const { cart, notices, previousCart } = payload;
   const loadedItemIds = cart.lines.map((line) => line.itemId);
-  const undoAction = replacedCart
-    ? restoreCart({ previousCart: replacedCart, loadedItemIds })
-    : undefined;
+  const undoAction = previousCart ? restoreCart({ previousCart, loadedItemIds }) : undefined;
   const deletedCount = notices.filter((notice) => notice.reason === 'itemDeleted').length;
   if (deletedCount > 0) {
     return { key: 'itemsMissing', count: deletedCount, isWarning: true, undoAction };

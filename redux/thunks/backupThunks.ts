@@ -6,12 +6,12 @@ import type { AppThunk } from '@/redux/store';
 import { readBackup, serializeBackup, type BackupResult } from '@/storage/backupFile';
 import type { ProgressListener } from '@/storage/batches';
 
-export type ExportResult = 'shared' | 'tooLarge' | 'ordersUnavailable' | 'failed';
-export type PickResult = BackupResult | { status: 'canceled' };
-export type ImportResult = 'saved' | 'notSaved' | 'ordersUnavailable';
+export type BackupExportResult = 'shared' | 'tooLarge' | 'ordersUnavailable' | 'failed';
+export type BackupPickResult = BackupResult | { status: 'canceled' };
+export type BackupImportResult = 'saved' | 'notSaved' | 'ordersUnavailable';
 
 /** Shares the state in memory, so it also works while writes fail. */
-export function exportBackup(): AppThunk<Promise<ExportResult>> {
+export function exportBackup(): AppThunk<Promise<BackupExportResult>> {
   return async (dispatch, getState, { services, persistence }) => {
     if (!(await persistence.waitForOrders())) return 'ordersUnavailable';
 
@@ -35,7 +35,7 @@ export function exportBackup(): AppThunk<Promise<ExportResult>> {
 }
 
 /** Lets the user pick a file and validates it. It changes nothing. */
-export function pickBackup(onProgress: ProgressListener): AppThunk<Promise<PickResult>> {
+export function pickBackup(onProgress: ProgressListener): AppThunk<Promise<BackupPickResult>> {
   return async (_dispatch, _getState, { services }) => {
     try {
       const file = await services.filePicker.pick();
@@ -50,7 +50,7 @@ export function pickBackup(onProgress: ProgressListener): AppThunk<Promise<PickR
 export function importBackup(
   data: UserData,
   onProgress: ProgressListener,
-): AppThunk<Promise<ImportResult>> {
+): AppThunk<Promise<BackupImportResult>> {
   return async (dispatch, _getState, { persistence }) => {
     if (!(await persistence.waitForOrders())) return 'ordersUnavailable';
     dispatch(replaceUserData(data));

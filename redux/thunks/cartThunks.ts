@@ -4,7 +4,7 @@ import { addOrderLines } from '@/domain/cart/addOrderLines';
 import { EMPTY_CART, type CartHeader } from '@/domain/cart/cart';
 import type { CatalogItem } from '@/domain/catalog/catalogItem';
 import type { Order, OrderContent } from '@/domain/orders/order';
-import { checkCartLines, loadOrderIntoCart } from '@/redux/actions';
+import { loadOrderIntoCart } from '@/redux/actions';
 import {
   selectCartLine,
   selectIsCartFull,
@@ -14,12 +14,6 @@ import { selectItemFinder } from '@/redux/selectors/catalogSelectors';
 import { clearCart, removeLine, setLineQuantity } from '@/redux/slices/cartSlice';
 import { dismissToast, showToast } from '@/redux/slices/toastSlice';
 import type { AppThunk } from '@/redux/store';
-
-export function reconcileCart(): AppThunk {
-  return (dispatch) => {
-    dispatch(checkCartLines());
-  };
-}
 
 /**
  * Sets the quantity of `item`; 0 removes its line. Returns whether the cart changed.
@@ -81,7 +75,7 @@ export function discardCart(): AppThunk {
 
 export type ReorderMode = 'replace' | 'add';
 
-export function reorder(order: Order, mode: ReorderMode, multiplier: number): AppThunk {
+export function reorderIntoCart(order: Order, mode: ReorderMode, multiplier: number): AppThunk {
   return (dispatch, getState) => {
     const { cart } = getState();
     const keptCart = mode === 'add' ? cart : EMPTY_CART;
@@ -94,8 +88,8 @@ export function reorder(order: Order, mode: ReorderMode, multiplier: number): Ap
       prefill: { supplierId: order.supplierId, destination: order.destination },
       ...(order.fulfillment && { fulfillment: order.fulfillment }),
     };
-    const replacedCart = mode === 'replace' && cart.lines.length > 0 ? cart : null;
-    dispatch(loadOrderIntoCart({ cart: { lines, header }, notices, replacedCart }));
+    const previousCart = cart.lines.length > 0 ? cart : null;
+    dispatch(loadOrderIntoCart({ cart: { lines, header }, notices, previousCart }));
   };
 }
 

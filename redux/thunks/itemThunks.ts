@@ -17,7 +17,7 @@ export function addOwnItem(fields: ItemFields, addsToCart: boolean): AppThunk {
   };
 }
 
-/** An edited preset is stored as a whole copy, which no later bundled catalogue changes. */
+/** An edited preset is stored as a whole copy, which no later bundled catalog changes. */
 export function updateItem(item: CatalogItem, fields: ItemFields): AppThunk {
   return (dispatch) => {
     const updatedAt = new Date().toISOString();

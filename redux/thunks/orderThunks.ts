@@ -17,7 +17,7 @@ export type HandoffResult = 'succeeded' | 'noMailApp' | 'failed';
  * Stores `content` as the pending order, then runs `transfer`: the system may kill the app while
  * the mail app is open. `content` is null for a resent email, which stores nothing.
  */
-function handOff(
+function handOffEmail(
   content: OrderContent | null,
   message: EmailMessage,
   transfer: () => Promise<void>,
@@ -44,7 +44,9 @@ export function openInMailApp(
   message: EmailMessage,
 ): AppThunk<Promise<HandoffResult>> {
   return (dispatch, _getState, { services }) =>
-    dispatch(handOff(content, message, () => services.mailLauncher.open(buildMailtoUrl(message))));
+    dispatch(
+      handOffEmail(content, message, () => services.mailLauncher.open(buildMailtoUrl(message))),
+    );
 }
 
 export function copyEmailBody(
@@ -53,7 +55,7 @@ export function copyEmailBody(
 ): AppThunk<Promise<HandoffResult>> {
   return async (dispatch, _getState, { services }) => {
     const result = await dispatch(
-      handOff(content, message, () => services.clipboard.copyText(message.body)),
+      handOffEmail(content, message, () => services.clipboard.copyText(message.body)),
     );
     dispatch(
       showToast(

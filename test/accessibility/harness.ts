@@ -32,16 +32,16 @@ export async function configurePhone({
 }
 
 export async function collectViolations(
-  runTour,
+  runTraversal,
   language: Language,
   checkElement,
 ): Promise<string[]> {
   const violations = new Set<string>();
-  function inspect(expectedText: string): void {
+  function checkScreen(expectedText: string): void {
     expect(screen.getAllByText(expectedText)).not.toEqual([]);
     const elements = screen.container.queryAll(() => true);
     for (const violation of elements.flatMap(checkElement)) violations.add(violation);
   }
-  await runTour({ language, text: translations[language], inspect });
+  await runTraversal({ language, text: translations[language], checkScreen });
   return [...violations];
 }

@@ -12,15 +12,15 @@ import {
   computeContrastRatio,
   getStyle,
 } from './rules';
-import { SCREEN_TOURS } from './screenTours';
+import { SCREEN_TRAVERSALS } from './screenTraversals';
 
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
-it.each(Object.entries(SCREEN_TOURS))(
+it.each(Object.entries(SCREEN_TRAVERSALS))(
   'finds roles, labels, 48 × 48 targets and 4.5:1 contrast on %s',
-  async (_, runTour) => {
+  async (_, runTraversal) => {
     await configurePhone({});
-    const violations = await collectViolations(runTour, 'en', (element) => [
+    const violations = await collectViolations(runTraversal, 'en', (element) => [
       ...checkRoleAndLabel(element),
       ...checkTargetSize(element),
       ...checkContrast(element, themeColors.light),

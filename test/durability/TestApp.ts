@@ -8,7 +8,7 @@ import {
   exportBackup,
   importBackup,
   pickBackup,
-  type PickResult,
+  type BackupPickResult,
 } from '@/redux/thunks/backupThunks';
 import { confirmPendingOrder } from '@/redux/thunks/orderThunks';
 import type { Services, SharedFile } from '@/services/types';
@@ -95,7 +95,7 @@ export class TestApp {
   pickFile(
     content: string | Uint8Array,
     onProgress: ProgressListener = ignoreProgress,
-  ): Promise<PickResult> {
+  ): Promise<BackupPickResult> {
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     // The picker passes no MIME type on, and the name has no extension.
     const file = { name: 'download', byteCount: bytes.length, readBytes: async () => bytes };

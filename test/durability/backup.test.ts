@@ -143,6 +143,16 @@ describe('import', () => {
     expect(app.state.items).toEqual(items);
   });
 
+  test('rejects a line whose quantity is not the total of its cuts', async () => {
+    const line = { ...DATA.cart.lines[0], qty: 20, cuts: [{ length: 48, count: 1, tag: '' }] };
+
+    const result = await app.pickFile(
+      buildBackupText({ ...DATA, cart: { ...DATA.cart, lines: [line] } }),
+    );
+
+    expect(result).toMatchObject({ detail: 'cart.lines.0.qty: Expected the total of cuts' });
+  });
+
   test('drops the cart lines of missing items within its one commit', async () => {
     await app.importFile(buildBackupText({ ...DATA, items: DATA.items.slice(1) }));
 

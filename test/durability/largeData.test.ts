@@ -2,7 +2,7 @@ import { MAX_COUNT, MAX_LENGTH, MAX_QUANTITY } from '@/constants/limits';
 import type { Order } from '@/domain/orders/order';
 import type { UserData } from '@/domain/userData';
 import { importBackup } from '@/redux/thunks/backupThunks';
-import { countUtf8Bytes } from '@/storage/json';
+import { countUtf8Bytes } from '@/domain/text/countUtf8Bytes';
 import { PAGE_SIZE } from '@/storage/namedValues';
 import {
   buildBackupText,
@@ -26,23 +26,24 @@ const LONGEST_TIMESTAMP = '2027-01-10T03:00:00.'.padEnd(MAX_LENGTH.timestamp - 1
 
 /** Fills every text field of every record to its limit with `character`. */
 function buildDataAtLimits(character: string): UserData {
-  const fill = (length: number): string => character.repeat(length);
-  const buildId = (index: number): string => fill(MAX_LENGTH.id - 4) + String(index).padEnd(4, '-');
-  const singleLine = fill(MAX_LENGTH.singleLine);
-  const note = fill(MAX_LENGTH.note);
-  const draft = fill(MAX_LENGTH.draft);
+  const repeatCharacter = (length: number): string => character.repeat(length);
+  const buildId = (index: number): string =>
+    repeatCharacter(MAX_LENGTH.id - 4) + String(index).padEnd(4, '-');
+  const singleLine = repeatCharacter(MAX_LENGTH.singleLine);
+  const note = repeatCharacter(MAX_LENGTH.note);
+  const draft = repeatCharacter(MAX_LENGTH.draft);
   const itemText = {
     name: singleLine,
-    partNumber: fill(MAX_LENGTH.partNumber),
-    maker: fill(MAX_LENGTH.maker),
+    partNumber: repeatCharacter(MAX_LENGTH.partNumber),
+    maker: repeatCharacter(MAX_LENGTH.maker),
     spec: singleLine,
   };
   const contact = {
     company: singleLine,
     branch: singleLine,
     contactName: singleLine,
-    email: fill(MAX_LENGTH.address),
-    cc: buildList(MAX_COUNT.ccAddresses, () => fill(MAX_LENGTH.address)),
+    email: repeatCharacter(MAX_LENGTH.address),
+    cc: buildList(MAX_COUNT.ccAddresses, () => repeatCharacter(MAX_LENGTH.address)),
   };
   const lines = buildList(MAX_COUNT.cartLines, (index) => ({
     itemId: buildId(index),
@@ -51,18 +52,18 @@ function buildDataAtLimits(character: string): UserData {
     cuts: buildList(MAX_COUNT.cutsPerLine, () => ({
       length: 499,
       count: 1,
-      tag: fill(MAX_LENGTH.cutTag),
+      tag: repeatCharacter(MAX_LENGTH.cutTag),
     })),
   }));
   const order: Order = {
     ...buildOrder(0, []),
     supplierSnapshot: contact,
-    siteName: fill(MAX_LENGTH.siteName),
+    siteName: repeatCharacter(MAX_LENGTH.siteName),
     destination: singleLine,
     note,
     lines: lines.map((line) => ({ ...line, ...itemText, lineNote: singleLine })),
-    subject: fill(MAX_LENGTH.subject),
-    body: fill(MAX_LENGTH.emailBody),
+    subject: repeatCharacter(MAX_LENGTH.subject),
+    body: repeatCharacter(MAX_LENGTH.emailBody),
   };
   const { settings, cart } = buildUserData();
   return {

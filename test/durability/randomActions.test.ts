@@ -10,7 +10,7 @@ import { setPendingOrder } from '@/redux/slices/pendingOrderSlice';
 import { updateSettings } from '@/redux/slices/settingsSlice';
 import { deleteSupplier, saveSupplier } from '@/redux/slices/suppliersSlice';
 import { hideFromFrequent } from '@/redux/slices/usageSlice';
-import { discardCart, reorder, stepQuantity } from '@/redux/thunks/cartThunks';
+import { discardCart, reorderIntoCart, stepQuantity } from '@/redux/thunks/cartThunks';
 import { confirmPendingOrder, removeOrder } from '@/redux/thunks/orderThunks';
 import { PAGE_SIZE } from '@/storage/namedValues';
 import {
@@ -80,7 +80,7 @@ const USER_ACTIONS = {
   },
   reorder(model, value) {
     const order = pickLoadedOrder(model, value);
-    if (order) model.app.dispatch(reorder(order, value % 2 ? 'add' : 'replace', 1));
+    if (order) model.app.dispatch(reorderIntoCart(order, value % 2 ? 'add' : 'replace', 1));
   },
   deleteOrder(model, value) {
     const order = pickLoadedOrder(model, value);

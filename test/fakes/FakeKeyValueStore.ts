@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@/services/types';
-import { countUtf8Bytes } from '@/storage/json';
+import { countUtf8Bytes } from '@/domain/text/countUtf8Bytes';
 
 /** Android writes a larger value, but fails every read that includes it. */
 export const MAX_READABLE_BYTES = 2_000_000;

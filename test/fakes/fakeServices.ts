@@ -1,7 +1,7 @@
 import type { DatePickerProps, MailLauncher, Services, SharedFile } from '@/services/types';
 import { FakeKeyValueStore } from '@/test/fakes/FakeKeyValueStore';
 
-export class FakeMailLauncher implements MailLauncher {
+class FakeMailLauncher implements MailLauncher {
   readonly openedUrls: string[] = [];
   error: Error | null = null;
 

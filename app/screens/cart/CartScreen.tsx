@@ -16,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { ANIMATION_DURATION_MS, listStyles } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { discardCart } from '@/redux/thunks/cartThunks';
 
 const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
@@ -31,6 +32,7 @@ export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): React
   );
   const listRef = useRef<FlatList<string>>(null);
   const highlight = route.params?.highlight;
+  useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
 
   useEffect(() => {
     if (!highlight) return;
@@ -54,6 +56,7 @@ export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): React
     <Screen
       isTab
       title={tabs.Cart}
+      tapGuardKey={itemIds.join()}
       headerAccessory={
         <>
           <Pill label={common.formatLineCount(itemIds.length)} />

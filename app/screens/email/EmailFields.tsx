@@ -4,12 +4,10 @@ import { View } from 'react-native';
 import { ListCard } from '@/components/Card';
 import { ErrorText } from '@/components/form/ErrorText';
 import { InlineField } from '@/components/form/InlineField';
-import { ADDRESS_INPUT_PROPS, Input } from '@/components/form/Input';
+import { ADDRESS_INPUT_PROPS, Input, NEXT_FIELD_PROPS } from '@/components/form/Input';
 import type { EmailForm, EmailMessage } from '@/domain/email/emailMessage';
 import type { Form } from '@/hooks/useForm';
 import { useText } from '@/hooks/useLanguage';
-
-const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
 export function EmailFields({ form }: { form: Form<EmailForm, EmailMessage> }): ReactElement {
   const { preview: text } = useText();

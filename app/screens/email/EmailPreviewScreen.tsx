@@ -1,18 +1,22 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
+import { ChangedAddressNotice } from '@/app/screens/email/ChangedAddressNotice';
 import { EmailFields } from '@/app/screens/email/EmailFields';
 import { HandoffButtons } from '@/app/screens/email/HandoffButtons';
 import { SendCheckNotices } from '@/app/screens/email/SendCheckNotices';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Notice } from '@/components/Notice';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { buildOrderEmail, buildResendEmail } from '@/domain/email/buildOrderEmail';
-import { createEmailForm, validateEmailForm } from '@/domain/email/emailMessage';
+import { createEmailForm, validateEmailForm, type EmailForm } from '@/domain/email/emailMessage';
 import { buildSignature, replaceSignature } from '@/domain/email/emailWording';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
 import { useEmailLanguage, useText } from '@/hooks/useLanguage';
+import { selectPromptedOrder } from '@/redux/selectors/orderSelectors';
 import { requestSentPrompt } from '@/redux/slices/sentPromptSlice';
 
 export function EmailPreviewScreen({
@@ -23,11 +27,12 @@ export function EmailPreviewScreen({
   const language = useEmailLanguage();
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings);
-  // A confirmed order empties the cart, so there is nothing left to lose in either case.
-  const isOrderHandedOff = useAppSelector(
-    (state) => state.pendingOrder !== null || state.cart.lines.length === 0,
+  const hasPendingOrder = useAppSelector((state) => state.pendingOrder !== null);
+  // "Yes" closes this screen and empties the cart, which must raise no question about the edits.
+  const isClosing = useAppSelector(
+    (state) => selectPromptedOrder(state) !== null || state.cart.lines.length === 0,
   );
-  const [wasResent, setWasResent] = useState(false);
+  const [handedOffValues, setHandedOffValues] = useState<EmailForm | null>(null);
 
   const content = 'content' in params ? params.content : null;
   const message =
@@ -38,7 +43,7 @@ export function EmailPreviewScreen({
   const { body } = form.values;
   const isBodyEdited = content !== null && body !== message.body;
 
-  // The sender can be set from this screen. An edited body no longer follows `message`, so it is signed here.
+  // The sender can be set from this screen, but an edited body no longer follows `message`.
   const signature = buildSignature(settings, language);
   const [appliedSignature, setAppliedSignature] = useState(signature);
   if (signature !== appliedSignature) {
@@ -47,17 +52,23 @@ export function EmailPreviewScreen({
       form.updateValues({ body: replaceSignature(body, appliedSignature, signature) });
   }
 
-  useDiscardGuard(form.isDirty && !(content ? isOrderHandedOff : wasResent));
+  const isUnchangedSinceHandoff = shallowEqual(form.values, handedOffValues);
+  const awaitsConfirmation = hasPendingOrder && isUnchangedSinceHandoff;
+  useDiscardGuard(
+    form.isDirty && !(content ? awaitsConfirmation || isClosing : isUnchangedSinceHandoff),
+  );
   useEffect(() => () => void dispatch(requestSentPrompt()), [dispatch]);
 
   return (
     <Screen
       title={content ? text.title : text.resendTitle}
+      tapGuardKey="mount"
       footer={
         <HandoffButtons
           content={content}
           getMessage={form.submit}
-          onHandedOff={() => setWasResent(true)}
+          awaitsConfirmation={awaitsConfirmation}
+          onHandedOff={() => setHandedOffValues(form.values)}
         />
       }
     >
@@ -70,6 +81,13 @@ export function EmailPreviewScreen({
           />
         )}
         {content && <SendCheckNotices content={content} body={body} />}
+        {'resentOrder' in params && (
+          <ChangedAddressNotice
+            order={params.resentOrder}
+            recipient={form.values.to}
+            onUseAddress={(to) => form.updateValues({ to })}
+          />
+        )}
         <EmailFields form={form} />
         {isBodyEdited && <Notice tone="secondary" message={text.editedBody} />}
       </ScrollContent>

@@ -6,7 +6,7 @@ import { KeyboardAwareFooter } from '@/components/KeyboardAwareFooter';
 import { MessageSheet } from '@/components/sheets/MessageSheet';
 import type { EmailMessage } from '@/domain/email/emailMessage';
 import type { OrderContent } from '@/domain/orders/order';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useText } from '@/hooks/useLanguage';
 import { useSheet } from '@/hooks/useSheet';
@@ -17,20 +17,22 @@ interface HandoffButtonsProps {
   content: OrderContent | null;
   /** Returns null when a field is invalid. */
   getMessage(): EmailMessage | null;
+  /** The email on screen was handed off. Split screen sends no foreground event to ask about it. */
+  awaitsConfirmation: boolean;
   onHandedOff(): void;
 }
 
 export function HandoffButtons({
   content,
   getMessage,
+  awaitsConfirmation,
   onHandedOff,
 }: HandoffButtonsProps): ReactElement {
   const { preview: text } = useText();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { showSheet } = useSheet();
-  const { isRunning, runTask } = useExclusiveTask();
-  const hasPendingOrder = useAppSelector((state) => state.pendingOrder !== null);
+  const { runTask } = useExclusiveTask();
 
   async function copyText(): Promise<void> {
     const message = getMessage();
@@ -57,15 +59,13 @@ export function HandoffButtons({
     navigation.navigate('Tabs', { screen: 'History' }, { pop: true });
   }
 
-  // "I sent it" covers split screen, where no foreground event follows the hand-off.
-  const offersConfirmation = hasPendingOrder && !isRunning;
   return (
     <KeyboardAwareFooter>
-      {offersConfirmation && (
+      {awaitsConfirmation && (
         <Button tone="secondary" icon="checkmark" label={text.sentIt} onPress={confirmSent} />
       )}
       <Button
-        variant={offersConfirmation ? 'outlined' : 'filled'}
+        variant={awaitsConfirmation ? 'outlined' : 'filled'}
         icon="mail-outline"
         label={text.openMailApp}
         onPress={() => runTask(openMailApp)}

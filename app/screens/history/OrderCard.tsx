@@ -37,7 +37,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }): R
       >
         <DateTile date={createdAt} />
         <View className="flex-1">
-          <AppText variant="partNumber">{order.siteName}</AppText>
+          <AppText variant="rowTitle">{order.siteName}</AppText>
           <AppText variant="detail" color="textSecondary">
             {detail}
           </AppText>

@@ -9,7 +9,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
 import { useSheet } from '@/hooks/useSheet';
 import type { RootState } from '@/redux/store';
-import { reorder, type ReorderMode } from '@/redux/thunks/cartThunks';
+import { reorderIntoCart, type ReorderMode } from '@/redux/thunks/cartThunks';
 
 function ReorderSheet({
   lineCount,
@@ -54,7 +54,7 @@ export function useReorder(): (order: Order, multiplier: number) => void {
       hideSheet();
       // A second tap on the closing sheet finds a changed cart, and must not add the order again.
       if (store.getState().cart !== cart) return;
-      dispatch(reorder(order, mode, multiplier));
+      dispatch(reorderIntoCart(order, mode, multiplier));
       navigation.navigate('Tabs', { screen: 'Cart' }, { pop: true });
     }
 

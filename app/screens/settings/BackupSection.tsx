@@ -6,7 +6,7 @@ import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { MessageSheet } from '@/components/sheets/MessageSheet';
-import { ProgressSheet } from '@/components/sheets/ProgressSheet';
+import { useProgressSheet } from '@/components/sheets/useProgressSheet';
 import { joinText } from '@/domain/text/joinText';
 import type { UserData } from '@/domain/userData';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -20,6 +20,7 @@ export function BackupSection(): ReactElement {
   const { backup: text, dates } = useText();
   const dispatch = useAppDispatch();
   const { showSheet, hideSheet } = useSheet();
+  const createProgressListener = useProgressSheet();
   const exportTask = useExclusiveTask();
   const importTask = useExclusiveTask();
   const lastExportStartedAt = useAppSelector((state) => state.settings.lastExportStartedAt);
@@ -36,8 +37,7 @@ export function BackupSection(): ReactElement {
   }
 
   async function replaceData(data: UserData): Promise<void> {
-    const showProgress = (fraction: number): void =>
-      showSheet(<ProgressSheet title={text.importing} fraction={fraction} />);
+    const showProgress = createProgressListener(text.importing);
     showProgress(0);
     const result = await dispatch(importBackup(data, showProgress));
     if (result !== 'saved') return showSheet(<MessageSheet {...text.importFailures[result]} />);
@@ -46,11 +46,7 @@ export function BackupSection(): ReactElement {
   }
 
   async function pickFile(): Promise<void> {
-    const result = await dispatch(
-      pickBackup((fraction) =>
-        showSheet(<ProgressSheet title={text.checking} fraction={fraction} />),
-      ),
-    );
+    const result = await dispatch(pickBackup(createProgressListener(text.checking)));
     if (result.status === 'valid') {
       showSheet(
         <BackupImportSheet

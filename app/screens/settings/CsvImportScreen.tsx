@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { MessageSheet } from '@/components/sheets/MessageSheet';
-import { ProgressSheet } from '@/components/sheets/ProgressSheet';
+import { useProgressSheet } from '@/components/sheets/useProgressSheet';
 import type { ItemImportPlan } from '@/domain/csv/planItemImport';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
@@ -21,16 +21,13 @@ export function CsvImportScreen({ navigation }: StackScreenProps<'CsvImport'>): 
   const text = translation.csvImport;
   const dispatch = useAppDispatch();
   const { showSheet, hideSheet } = useSheet();
+  const createProgressListener = useProgressSheet();
   const { runTask } = useExclusiveTask();
   const exportItems = useItemsExport();
   const [preview, setPreview] = useState<{ fileName: string; plan: ItemImportPlan } | null>(null);
 
   async function pickFile(): Promise<void> {
-    const result = await dispatch(
-      pickItemsCsv((fraction) =>
-        showSheet(<ProgressSheet title={text.reading} fraction={fraction} />),
-      ),
-    );
+    const result = await dispatch(pickItemsCsv(createProgressListener(text.reading)));
     hideSheet();
     if (result.status === 'canceled') return;
     if (result.status === 'planned') return setPreview(result);
@@ -42,11 +39,7 @@ export function CsvImportScreen({ navigation }: StackScreenProps<'CsvImport'>): 
   }
 
   async function importPlan({ itemsToSave }: ItemImportPlan): Promise<void> {
-    await dispatch(
-      saveImportedItems(itemsToSave, (fraction) =>
-        showSheet(<ProgressSheet title={text.importing} fraction={fraction} />),
-      ),
-    );
+    await dispatch(saveImportedItems(itemsToSave, createProgressListener(text.importing)));
     hideSheet();
     navigation.goBack();
   }

@@ -6,13 +6,13 @@ import { Notice } from '@/components/Notice';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useText } from '@/hooks/useLanguage';
-import { exportBackup, type ExportResult } from '@/redux/thunks/backupThunks';
+import { exportBackup, type BackupExportResult } from '@/redux/thunks/backupThunks';
 
 export function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactElement {
   const text = useText();
   const dispatch = useAppDispatch();
   const { isRunning, runTask } = useExclusiveTask();
-  const [exportResult, setExportResult] = useState<ExportResult>('shared');
+  const [exportResult, setExportResult] = useState<BackupExportResult>('shared');
 
   return (
     <ErrorScreen

@@ -55,9 +55,9 @@ test('a supplier that is not the default is never chosen for the user', () => {
   expect(checkCart(buildCableCart(), [OTHER_SUPPLIER])).toEqual(['supplier']);
 });
 
-test('a site name is accepted exactly when it has 1 to 60 code points', () => {
+test('a site name is accepted exactly when it has 1 to 60 code points', async () => {
   const characterArbitrary = fc.constantFrom('a', '棟', '𠮷');
-  fc.assert(
+  await fc.assert(
     fc.property(characterArbitrary, fc.integer({ min: 0, max: 70 }), (character, length) => {
       const requirements = checkCart(buildCableCart({ siteName: character.repeat(length) }));
       expect(requirements).toEqual(length >= 1 && length <= 60 ? [] : ['siteName']);

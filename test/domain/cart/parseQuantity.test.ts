@@ -44,8 +44,8 @@ test.each([
   expect(parseQuantity(text)).toBeNull();
 });
 
-test('every quantity is read in half and full width, with or without a comma', () => {
-  fc.assert(
+test('every quantity is read in half and full width, with or without a comma', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: 9_999 }), (quantity) => {
       for (const text of [String(quantity), quantity.toLocaleString('en-US')]) {
         expect(parseQuantity(text)).toBe(quantity);
@@ -56,9 +56,9 @@ test('every quantity is read in half and full width, with or without a comma', (
   );
 });
 
-test('no text gives a fraction or a quantity outside the limits', () => {
+test('no text gives a fraction or a quantity outside the limits', async () => {
   const textArbitrary = fc.string({ unit: fc.constantFrom(...'0159９,.- e'), maxLength: 6 });
-  fc.assert(
+  await fc.assert(
     fc.property(textArbitrary, (text) => {
       expect(String(parseQuantity(text))).toMatch(/^(null|\d{1,4})$/);
     }),

@@ -2,7 +2,7 @@ import { createOwnItem, type CatalogItem, type ItemFields } from '@/domain/catal
 import { parseItemsCsv, type CsvParseResult } from '@/domain/catalog/parseItemsCsv';
 import { planItemImport, type ItemImportPlan } from '@/domain/csv/planItemImport';
 
-export const CREATED_AT = '2027-01-01T00:00:00.000Z';
+const CREATED_AT = '2027-01-01T00:00:00.000Z';
 export const IMPORTED_AT = '2027-01-10T00:00:00.000Z';
 
 export function parseLines(...lines: string[]): CsvParseResult {

@@ -66,9 +66,9 @@ describe.each(TIME_ZONES)('in $name', ({ name, winterOffset, summerOffset, midni
     expect(['2027-01-16', '2027-01-17', '2027-01-18'].map(isSunday)).toEqual([false, true, false]);
   });
 
-  test('addDays agrees with the UTC calendar', () => {
+  test('addDays agrees with the UTC calendar', async () => {
     const formatEpochDay = (day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10);
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.integer({ min: 20_000, max: 24_000 }),
         fc.integer({ min: -400, max: 400 }),

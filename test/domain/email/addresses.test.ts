@@ -63,12 +63,12 @@ test('an address of 255 characters is refused', () => {
   expect(toError).toEqual({ kind: 'tooLong', maxLength: 254 });
 });
 
-test('up to 10 addresses are read with any mix of separators', () => {
+test('up to 10 addresses are read with any mix of separators', async () => {
   const separatorArbitrary = fc.string({
     unit: fc.constantFrom(...',;、，；､ 　\n\t'),
     minLength: 1,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(separatorArbitrary, { maxLength: 10 }), (separators) => {
       const addresses = buildAddresses(separators.length);
       const text = addresses.map((address, index) => address + separators[index]).join('');

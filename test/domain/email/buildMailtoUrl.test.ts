@@ -75,8 +75,8 @@ test('the longest body is not truncated', () => {
   expect(decodeFields(buildMailtoUrl({ ...MESSAGE, body })).body).toHaveLength(250_000);
 });
 
-test('any subject and body decode to themselves, and add no field', () => {
-  fc.assert(
+test('any subject and body decode to themselves, and add no field', async () => {
+  await fc.assert(
     fc.property(textArbitrary, textArbitrary, (subject, body) => {
       expect(decodeFields(buildMailtoUrl({ ...MESSAGE, subject, body }))).toEqual({
         subject: subject.replaceAll('\n', ' '),
@@ -87,8 +87,8 @@ test('any subject and body decode to themselves, and add no field', () => {
   );
 });
 
-test('a URL holds no character that makes iOS encode it again', () => {
-  fc.assert(
+test('a URL holds no character that makes iOS encode it again', async () => {
+  await fc.assert(
     fc.property(fc.emailAddress(), textArbitrary, (address, text) => {
       const url = buildMailtoUrl({ to: address, cc: [address], subject: text, body: text });
       expect(url).toMatch(/^mailto:([\w.~!*'()@?&=,-]|%[\dA-F]{2})+$/);

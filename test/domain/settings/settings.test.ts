@@ -34,9 +34,9 @@ test('a sender name of 101 characters is refused', () => {
   expect(errors).toEqual({ senderName: { kind: 'tooLong', maxLength: 100 } });
 });
 
-test('the destination history holds the 20 most recent distinct values, newest first', () => {
+test('the destination history holds the 20 most recent distinct values, newest first', async () => {
   const destinationArbitrary = fc.integer({ min: 1, max: 40 }).map((index) => `Gate ${index}`);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(destinationArbitrary, { size: 'medium' }), (destinations) => {
       const history = destinations.reduce(addToDestinationHistory, []);
       expect(history).toEqual([...new Set(destinations.toReversed())].slice(0, 20));

@@ -266,3 +266,14 @@ describe('Undo', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });
+
+test('the cart absorbs touches briefly after a line is removed', async () => {
+  const cart = buildCartFromLines([buildCartLine(OUTLET, 2), buildCartLine(SWITCH, 3)]);
+  await launchWithSuppliers('Cart', { cart });
+  await advanceTime(400);
+  expect(screen.queryByTestId('double-tap-guard')).toBeNull();
+
+  await pressButton(`Remove ${OUTLET}`);
+
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+});

@@ -10,8 +10,19 @@ import {
   openMailAppAndAnswer,
   pressStepButton,
 } from '@/test/support/orderActions';
-import { buildComposableData, CABLE, SENDER_SETTINGS } from '@/test/support/orderData';
-import { enterText, getSentEmail, pressButton } from '@/test/support/userActions';
+import {
+  buildComposableData,
+  buildPastOrder,
+  OTHER_SUPPLIER,
+  CABLE,
+  SENDER_SETTINGS,
+} from '@/test/support/orderData';
+import {
+  enterText,
+  getSentEmail,
+  leaveAppAndReturn,
+  pressButton,
+} from '@/test/support/userActions';
 
 test('case 1: the mail app receives exactly the previewed body', async () => {
   const services = await launchOnTab('Cart', buildComposableData());
@@ -123,4 +134,47 @@ test('the email language applies to the wording and the preset names only', asyn
 
   expect(getFieldValue('Subject')).toBe('【注文】Block A / 納品 2027-01-12');
   expect(getFieldValue('Message')).toContain('1. VVFケーブル VVF2.0-2C 2.0mm 2心 × 200m');
+});
+
+test('a line break pasted into the site name becomes a space', async () => {
+  await launchOnPreview(buildComposableData({ siteName: 'Block A\r\nEast' }));
+
+  expect(getFieldValue('Message')).toContain('Site: Block A East\n');
+});
+
+describe('an edit after "Copy text"', () => {
+  beforeEach(async () => {
+    await launchOnPreview();
+    await pressButton('Copy text');
+    await enterText('Message', 'Edited afterwards');
+  });
+
+  test('withdraws "I sent it", which would save the earlier text', () => {
+    expect(screen.queryByRole('button', { name: 'I sent it' })).toBeNull();
+  });
+
+  test('is not discarded without a question', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('does not keep the preview open after "Yes"', async () => {
+    await leaveAppAndReturn();
+    await pressButton('Yes');
+
+    expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+  });
+});
+
+test('a resent email offers the supplier’s corrected address', async () => {
+  const order = buildPastOrder([[CABLE, 100]]);
+  const suppliers = [{ ...OTHER_SUPPLIER, id: order.supplierId, email: 'new@example.org' }];
+  await launchOnTab('History', { orders: [order], suppliers });
+  await pressButton(new RegExp(`^${order.siteName}`));
+  await pressButton('Resend email');
+
+  await pressButton('Use it');
+
+  expect(getFieldValue('To')).toBe('new@example.org');
 });
