@@ -7,7 +7,14 @@ import { cancelClickAfterDrag } from '@/dev/standIns/cancelClickAfterDrag';
 import { MailAppStandIn } from '@/dev/standIns/MailAppStandIn';
 
 /** Makes text inputs behave as on a phone: they grow with their text and draw no focus ring. */
-const PHONE_LIKE_CSS = 'textarea { field-sizing: content } input, textarea { outline: none }';
+const INPUT_CSS = 'textarea { field-sizing: content } input, textarea { outline: none }';
+
+/**
+ * On a phone, a screen under another keeps its layout. The browser's stack navigator sets
+ * `display: none`, so each list measures its rows as 0 high and renders hundreds of them.
+ */
+const COVERED_SCREEN_CSS =
+  '[aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }';
 
 const PHONE_FRAME_STYLE = {
   flex: 1,
@@ -23,7 +30,8 @@ export function BrowserPreview(): ReactElement {
 
   return (
     <View style={PHONE_FRAME_STYLE}>
-      <style>{PHONE_LIKE_CSS}</style>
+      <style>{INPUT_CSS}</style>
+      <style>{COVERED_SCREEN_CSS}</style>
       <App services={services} />
       {mailtoUrl !== null && (
         <MailAppStandIn mailtoUrl={mailtoUrl} onReturn={() => setMailtoUrl(null)} />

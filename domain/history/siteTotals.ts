@@ -1,5 +1,6 @@
 import { formatLocalDate } from '@/domain/dates/localDate';
 import type { Order, OrderLine } from '@/domain/orders/order';
+import { compareText } from '@/domain/text/compareText';
 
 import { getSiteKey } from './siteKey';
 
@@ -29,11 +30,6 @@ export function getDatePrefix(period: TotalsPeriod, now: Date): string {
   if (period === 'all') return '';
   const month = now.getMonth() - (period === 'lastMonth' ? 1 : 0);
   return formatLocalDate(new Date(now.getFullYear(), month, 1)).slice(0, 'YYYY-MM'.length);
-}
-
-function compareText(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }
 
 function filterBySite(orders: readonly Order[], siteName: string): Order[] {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema, unitSchema } from '@/domain/fieldSchemas';
 import type { Order } from '@/domain/orders/order';
+import { compareText } from '@/domain/text/compareText';
 
 export const usageStatSchema = z.object({
   itemId: idSchema,
@@ -38,6 +39,6 @@ export function rankFrequentUsage(usage: readonly UsageStat[]): UsageStat[] {
     .sort(
       (first, second) =>
         second.orderCount - first.orderCount ||
-        Date.parse(second.lastOrderedAt) - Date.parse(first.lastOrderedAt),
+        compareText(second.lastOrderedAt, first.lastOrderedAt),
     );
 }

@@ -22,6 +22,8 @@ import { discardCart } from '@/redux/thunks/cartThunks';
 const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
 /** The default of 10 rows blocks input for several frames. */
 const ROWS_PER_BATCH = 3;
+/** In screen heights. The default of 21 mounts about 60 rows of a long cart. */
+const WINDOW_SIZE = 7;
 
 export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): ReactElement {
   const { cart: text, tabs, common } = useText();
@@ -83,6 +85,7 @@ export function CartScreen({ navigation, route }: TabScreenProps<'Cart'>): React
         itemLayoutAnimation={ROW_TRANSITION}
         initialNumToRender={6}
         maxToRenderPerBatch={ROWS_PER_BATCH}
+        windowSize={WINDOW_SIZE}
         removeClippedSubviews={false}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current?.scrollToOffset({ offset: index * averageItemLength })

@@ -16,7 +16,7 @@ import type { CatalogItem } from '@/domain/catalog/catalogItem';
 import { searchItems } from '@/domain/search/searchItems';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLanguage, useText } from '@/hooks/useLanguage';
-import { useSearchIndex } from '@/hooks/useSearchIndex';
+import { useSearchIndex } from '@/hooks/useBackgroundIndex';
 import { selectCatalogItems } from '@/redux/selectors/catalogSelectors';
 
 const getItemKey = (item: CatalogItem): string => item.id;

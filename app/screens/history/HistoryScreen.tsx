@@ -15,7 +15,7 @@ import { insertMonthHeadings, type HistoryRow } from '@/domain/history/historyRo
 import { searchOrders } from '@/domain/history/searchOrders';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
-import { useIndexedOrders } from '@/hooks/useSearchIndex';
+import { useIndexedOrders } from '@/hooks/useBackgroundIndex';
 
 function MonthHeading({ month }: { month: Date }): ReactElement {
   return <SectionLabel label={useText().dates.formatMonth(month)} />;
