@@ -60,6 +60,7 @@ export class PreviewPage {
 
   /** Scrolls the list under the middle of the screen to its end. */
   async scrollToEnd(): Promise<void> {
+    await this.page.waitForFunction('!document.querySelector("[data-testid=double-tap-guard]")');
     await this.page.mouse.move(160, 250);
     await this.page.mouse.wheel(0, 5000);
   }

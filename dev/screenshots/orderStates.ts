@@ -1,3 +1,4 @@
+import { findPreset } from '@/dev/sampleData';
 import type { ScreenState, StateContext } from '@/dev/screenshots/screenState';
 import { EMPTY_CART, type CartHeader } from '@/domain/cart/cart';
 import { describeItem } from '@/domain/catalog/describeItem';
@@ -50,6 +51,18 @@ export const ORDER_STATES: ScreenState[] = [
   },
   { name: 'cart-incomplete', changeData: changeHeader(EMPTY_CART.header), enter: openCart },
   { name: 'cart-complete', enter: openCart },
+  {
+    name: 'cart-line-to-check',
+    changeData: () => ({
+      cart: {
+        lines: [
+          { itemId: findPreset('中形四角浅型', 'en').id, qty: 120, unit: 'pcs', lineNote: '' },
+        ],
+        header: { ...EMPTY_CART.header, siteName: 'B-2', fulfillment: 'pickup' },
+      },
+    }),
+    enter: (context) => openPreview(context, context.text.preview.checks.review),
+  },
   { name: 'cart-suggestions', changeData: changeHeader({ destination: null }), enter: showCartEnd },
   {
     name: 'cart-past-date',
@@ -158,6 +171,9 @@ export const ORDER_STATES: ScreenState[] = [
   { name: 'history-detail', enter: openNewestOrder },
   {
     name: 'history-resend',
+    changeData: ({ suppliers }) => ({
+      suppliers: suppliers.map((supplier) => ({ ...supplier, email: 'desk@example.com' })),
+    }),
     enter: (context) => openNewestOrder(context, context.text.preview.resendTitle),
   },
   {

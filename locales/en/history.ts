@@ -36,7 +36,7 @@ export const historyText = {
     totalsSection: 'Totals by delivery date',
     share: 'Share as CSV',
     emptyTitle: 'Nothing in this period',
-    emptyMessage: 'No order for this site has a delivery date in it.',
+    emptyMessage: 'Totals count each order on its delivery date.',
     showAll: 'Show all time',
   },
 };

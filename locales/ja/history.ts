@@ -35,7 +35,7 @@ export const historyText: typeof englishText = {
     totalsSection: '合計（納品日基準）',
     share: 'CSVで共有',
     emptyTitle: 'この期間の注文はありません',
-    emptyMessage: 'この期間を納品日とする注文がありません。',
+    emptyMessage: '注文は納品日で集計されます。',
     showAll: '全期間を表示',
   },
 };
