@@ -53,8 +53,7 @@ module.exports = defineConfig([
         {
           selector:
             "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
-          message:
-            'Await fc.assert: it returns a promise, and an unawaited failure passes the test.',
+          message: 'Await fc.assert: the failure of an asynchronous property is otherwise lost.',
         },
       ],
     },

@@ -10,8 +10,6 @@ const ESM_PACKAGES = [
   'immer',
   'react-redux',
   'standard-navigation',
-  'fast-check',
-  'pure-rand',
 ];
 
 const sharedConfig = {
