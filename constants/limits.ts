@@ -27,6 +27,15 @@ export const MAX_LENGTH = {
   emailBody: 250_000,
 } as const;
 
+/** Shared by the item editor and the CSV import. */
+export const MAX_ITEM_TEXT_LENGTH = {
+  name: MAX_LENGTH.singleLine,
+  partNumber: MAX_LENGTH.partNumber,
+  maker: MAX_LENGTH.maker,
+  spec: MAX_LENGTH.singleLine,
+  note: MAX_LENGTH.note,
+} as const;
+
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = {

@@ -1,4 +1,4 @@
-import { MAX_LENGTH } from '@/constants/limits';
+import { MAX_ITEM_TEXT_LENGTH } from '@/constants/limits';
 import { parseQuantity } from '@/domain/cart/parseQuantity';
 import {
   DEFAULT_CUT_LENGTH_STEP,
@@ -63,12 +63,12 @@ export function validateItemForm(form: ItemForm): ValidationResult<ItemFields, k
       step,
     },
     {
-      name: validateRequiredText(form.name, MAX_LENGTH.singleLine),
-      partNumber: validateRequiredText(form.partNumber, MAX_LENGTH.partNumber),
-      maker: validateOptionalText(form.maker, MAX_LENGTH.maker),
-      spec: validateOptionalText(form.spec, MAX_LENGTH.singleLine),
+      name: validateRequiredText(form.name, MAX_ITEM_TEXT_LENGTH.name),
+      partNumber: validateRequiredText(form.partNumber, MAX_ITEM_TEXT_LENGTH.partNumber),
+      maker: validateOptionalText(form.maker, MAX_ITEM_TEXT_LENGTH.maker),
+      spec: validateOptionalText(form.spec, MAX_ITEM_TEXT_LENGTH.spec),
       step: step === 0 ? { kind: 'invalidNumber' } : undefined,
-      note: validateOptionalText(form.note, MAX_LENGTH.note),
+      note: validateOptionalText(form.note, MAX_ITEM_TEXT_LENGTH.note),
     },
   );
 }

@@ -20,8 +20,6 @@ export const ITEM_FIELDS: readonly ItemField[] = [
 export const REQUIRED_FIELDS = ['name', 'partNumber'] as const;
 export const TEXT_FIELDS = ['name', 'partNumber', 'maker', 'spec', 'note'] as const;
 
-export type TextField = (typeof TEXT_FIELDS)[number];
-
 export interface CsvItem extends ItemFields {
   /** The row number that a spreadsheet shows. */
   rowNumber: number;

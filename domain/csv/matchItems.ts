@@ -1,4 +1,5 @@
 import type { CatalogItem, ItemFields } from '@/domain/catalog/catalogItem';
+import { groupByKey } from '@/domain/groups';
 import { normalizeText } from '@/domain/search/normalizeText';
 
 import { cleanItemFields } from './cellText';
@@ -40,20 +41,6 @@ function createKeyFunction(keyFields: readonly ItemField[], rows: readonly CsvIt
     rows.every((row) => row.providedFields.includes(field)),
   );
   return (fields) => statedFields.map((field) => normalizeKey(String(fields[field]))).join('\0');
-}
-
-function groupByKey<Value>(
-  values: readonly Value[],
-  getKey: (value: Value) => string,
-): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
 }
 
 /** True for one row and one item whose makers do not contradict each other. */

@@ -1,35 +1,20 @@
-import { MAX_LENGTH } from '@/constants/limits';
+import { MAX_ITEM_TEXT_LENGTH } from '@/constants/limits';
 import { parseQuantity } from '@/domain/cart/parseQuantity';
 import { DEFAULT_CUT_LENGTH_STEP } from '@/domain/catalog/catalogItem';
 import { validateOptionalText } from '@/domain/text/fieldError';
 
 import type { CsvErrorCause } from '@/constants/csvErrorCauses';
 import type { CsvError } from './csvError';
-import {
-  ITEM_FIELDS,
-  REQUIRED_FIELDS,
-  TEXT_FIELDS,
-  type CsvItem,
-  type ItemField,
-  type TextField,
-} from './csvItem';
+import { ITEM_FIELDS, REQUIRED_FIELDS, TEXT_FIELDS, type CsvItem, type ItemField } from './csvItem';
 import type { CsvRecord } from './readRecord';
 import { parseCategory, parseFlag, parseUnit } from './vocabulary';
-
-const MAX_TEXT_LENGTH: Record<TextField, number> = {
-  name: MAX_LENGTH.singleLine,
-  partNumber: MAX_LENGTH.partNumber,
-  maker: MAX_LENGTH.maker,
-  spec: MAX_LENGTH.singleLine,
-  note: MAX_LENGTH.note,
-};
 
 /** The `.0` or `.00` that a spreadsheet's number format adds to an integer. */
 const ZERO_FRACTION_PATTERN = /[.,]0{1,2}$/;
 
 /** An empty text cell states an empty value. Any other empty cell states nothing. */
 function isProvided(record: CsvRecord, field: ItemField): boolean {
-  return field in MAX_TEXT_LENGTH ? record[field] !== undefined : Boolean(record[field]);
+  return field in MAX_ITEM_TEXT_LENGTH ? record[field] !== undefined : Boolean(record[field]);
 }
 
 /**
@@ -50,7 +35,7 @@ export function parseItemRecord(
     if (!record[field]) return createError('missingValue', field);
   }
   for (const field of TEXT_FIELDS) {
-    const lengthError = validateOptionalText(record[field] ?? '', MAX_TEXT_LENGTH[field]);
+    const lengthError = validateOptionalText(record[field] ?? '', MAX_ITEM_TEXT_LENGTH[field]);
     if (lengthError) return createError('tooLong', field);
   }
 

@@ -74,3 +74,9 @@ export function checkEmailBody(body: string, lines: readonly OrderLine[]): SendC
   if (unsafeLines.length === 0) return [{ kind: 'unsafeCharacter' }];
   return unsafeLines.map((line) => ({ kind: 'unsafeCharacter', line }));
 }
+
+/** An unsafe character can also come from the wording, the signature or an edit of the body. */
+export function isCausedByCart({ kind, line }: SendCheck, content: OrderContent): boolean {
+  const headerText = content.siteName + content.destination + content.note;
+  return kind === 'sunday' || line !== undefined || UNSAFE_CHARACTER.test(headerText);
+}

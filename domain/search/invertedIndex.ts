@@ -1,3 +1,5 @@
+import { appendToGroup } from '@/domain/groups';
+
 /** The items that contain one key. The two arrays are parallel, in ascending item index. */
 export interface PostingList {
   key: string;
@@ -62,10 +64,4 @@ export class SubstringIndex extends InvertedIndex {
       .map((character) => this.postingListsByCharacter.get(character) ?? [])
       .reduce((shortest, group) => (group.length < shortest.length ? group : shortest));
   }
-}
-
-function appendToGroup(groups: Map<string, PostingList[]>, key: string, value: PostingList): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
 }

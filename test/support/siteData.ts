@@ -77,3 +77,10 @@ export function buildSiteData(data: Partial<UserData> = {}): Partial<UserData> {
     ...data,
   };
 }
+
+export const CUTS = [
+  { length: 48, count: 1, tag: 'P-1' },
+  { length: 35, count: 2, tag: '' },
+];
+export const CUTS_TEXT = '48m × 1 (P-1), 35m × 2';
+export const CUT_LINE = buildCartLine(CVT60, 118, { cuts: CUTS, lineNote: 'on a drum' });

@@ -3,7 +3,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import type { OrderContent } from '@/domain/orders/order';
-import { checkEmailBody, checkOrderContent, type SendCheck } from '@/domain/orders/sendChecks';
+import {
+  checkEmailBody,
+  checkOrderContent,
+  isCausedByCart,
+  type SendCheck,
+} from '@/domain/orders/sendChecks';
 import { joinText } from '@/domain/text/joinText';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useText } from '@/hooks/useLanguage';
@@ -46,12 +51,6 @@ export function SendCheckNotices({
     return checkOrderContent(content, earlierOrders, findItem, openedAt);
   }, [content, orders, findItem, openedAt]);
 
-  /** An unsafe character can also come from the wording, the signature or an edit of the body. */
-  function isCausedByCart({ kind, line }: SendCheck): boolean {
-    const headerText = content.siteName + content.destination + content.note;
-    return kind === 'sunday' || line !== undefined || checkEmailBody(headerText, []).length > 0;
-  }
-
   function showInCart({ line }: SendCheck): void {
     const params = { highlight: { itemId: line?.itemId } };
     navigation.navigate('Tabs', { screen: 'Cart', params }, { pop: true });
@@ -67,7 +66,7 @@ export function SendCheckNotices({
           }
           message={describeCheck(check, text)}
           action={
-            isCausedByCart(check)
+            isCausedByCart(check, content)
               ? { label: text.preview.checks.review, onPress: () => showInCart(check) }
               : undefined
           }

@@ -7,18 +7,14 @@ import {
   buildCartLine,
   buildOrderAt,
   buildOrderLine,
+  CUT_LINE,
+  CUTS,
+  CUTS_TEXT,
   CVT60,
   OUTLET,
 } from '@/test/support/siteData';
 import { listItemRows } from '@/test/support/treeQueries';
 import { leaveAppAndReturn, openTab, pressButton } from '@/test/support/userActions';
-
-const CUTS = [
-  { length: 48, count: 1, tag: 'P-1' },
-  { length: 35, count: 2, tag: '' },
-];
-const CUTS_TEXT = '48m × 1 (P-1), 35m × 2';
-const CUT_LINE = buildCartLine(CVT60, 118, { cuts: CUTS, lineNote: 'on a drum' });
 
 describe('the cut editor', () => {
   async function openEditor(line = CUT_LINE) {

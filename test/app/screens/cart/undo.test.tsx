@@ -8,6 +8,8 @@ import {
   buildCartLine,
   buildOrderAt,
   buildOrderLine,
+  CUT_LINE,
+  CUTS_TEXT,
   CVT60,
   OUTLET,
   SWITCH,
@@ -15,13 +17,6 @@ import {
 } from '@/test/support/siteData';
 import { listItemRows } from '@/test/support/treeQueries';
 import { openTab, pressButton } from '@/test/support/userActions';
-
-const CUTS = [
-  { length: 48, count: 1, tag: 'P-1' },
-  { length: 35, count: 2, tag: '' },
-];
-const CUTS_TEXT = '48m × 1 (P-1), 35m × 2';
-const CUT_LINE = buildCartLine(CVT60, 118, { cuts: CUTS, lineNote: 'on a drum' });
 
 describe('Undo', () => {
   const cart = buildCartFromLines([buildCartLine(VVF, 50), CUT_LINE, buildCartLine(OUTLET, 4)], {
